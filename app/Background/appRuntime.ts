@@ -1,0 +1,34 @@
+import type { Services } from '@Services/Services';
+import { createStoreRuntime, type StoreRuntime } from '@Store/storeRuntime';
+
+import type { BackgroundTask } from './backgroundTask';
+import { watchSystem } from './watchSystem';
+
+export interface AppRuntime extends StoreRuntime {
+  /** A headless handler awaits this before it returns, since the process can end afterwards. */
+  flushBackgroundTasks(): Promise<void>;
+  stopBackgroundTasks(): void;
+}
+
+export function createAppRuntime(services: Services): AppRuntime {
+  const storeRuntime = createStoreRuntime(services);
+  const backgroundTasks: BackgroundTask[] = [watchSystem(storeRuntime)];
+  return {
+    ...storeRuntime,
+    async flushBackgroundTasks() {
+      await Promise.all(backgroundTasks.map((task) => task.flush?.()));
+    },
+    stopBackgroundTasks() {
+      for (const task of backgroundTasks) task.stop();
+    },
+  };
+}
+
+/**
+ * Returns a getter for the one runtime that the UI and the headless handlers share. While the
+ * database cannot be opened, each call tries again and throws.
+ */
+export function createRuntimeLoader(services: Services): () => AppRuntime {
+  let runtime: AppRuntime | undefined;
+  return () => (runtime ??= createAppRuntime(services));
+}

@@ -1,0 +1,50 @@
+import { findTitleEnd } from '@Domain/Tasks/taskText';
+import type { DateOrder } from '@Domain/Time/dateFormatter';
+import { toLocalDate, type Instant } from '@Domain/Time/instant';
+
+import { findToken, type CaptureToken, type TextRange } from './captureToken';
+import { removeTokens } from './removeTokens';
+import { resolveSchedule, type CaptureSchedule } from './resolveSchedule';
+import { scanTokens } from './scanTokens';
+
+export interface ParseCaptureOptions {
+  now: Instant;
+  dateOrder: DateOrder;
+  projectTitles: readonly string[];
+  defaultEstimateMin: number;
+  /** Ranges of removed chips. A token that overlaps one stays text. */
+  ignoredRanges?: readonly TextRange[];
+}
+
+export interface ParsedCapture extends CaptureSchedule {
+  title: string;
+  /** The text after the first line or the title length limit. It is not parsed. */
+  notes: string;
+  contextNames: string[];
+  projectTitle: string | null;
+  tokens: CaptureToken[];
+}
+
+export function parseCapture(text: string, options: ParseCaptureOptions): ParsedCapture {
+  const { now, dateOrder, projectTitles, defaultEstimateMin, ignoredRanges = [] } = options;
+  const titleEnd = findTitleEnd(text);
+  const titleText = text.slice(0, titleEnd);
+  const scannedTokens = scanTokens(
+    { text: titleText, today: toLocalDate(now), dateOrder, projectTitles },
+    ignoredRanges,
+  );
+  const titleWithoutTokens = removeTokens(titleText, scannedTokens);
+  // Text that consists only of tokens is the title.
+  const tokens = titleWithoutTokens === '' ? [] : scannedTokens;
+  const contextNames = tokens
+    .filter((token) => token.kind === 'context')
+    .map((token) => token.name);
+  return {
+    title: titleWithoutTokens || titleText.trim(),
+    notes: text.slice(titleEnd).trim(),
+    contextNames: [...new Set(contextNames)],
+    projectTitle: findToken(tokens, 'project')?.title ?? null,
+    tokens,
+    ...resolveSchedule(titleText, tokens, now, defaultEstimateMin),
+  };
+}

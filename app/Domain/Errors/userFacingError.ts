@@ -1,0 +1,20 @@
+/** An error whose `message` is written for the user. */
+export class UserFacingError extends Error {}
+
+const KNOWN_CAUSES: readonly (readonly [RegExp, string])[] = [
+  [
+    /disk is full|no space left|ENOSPC/i,
+    'This device is out of storage. Free some space and try again.',
+  ],
+  [/malformed|not a database/i, 'The data file on this device is damaged.'],
+  [/database is locked/i, 'Storage is busy. Try again in a moment.'],
+  [/readonly database|disk I\/O|unable to open/i, 'Storage on this device is not available.'],
+  [/permission/i, 'Daybraid does not have permission. You can allow it in Settings.'],
+];
+
+/** Returns the cause of `error` as a sentence for the user, never an exception's own text. */
+export function describeError(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  const knownCause = KNOWN_CAUSES.find(([pattern]) => pattern.test(String(error)));
+  return knownCause?.[1] ?? 'The device reported an unexpected problem. Please try again.';
+}

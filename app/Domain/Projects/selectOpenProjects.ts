@@ -1,0 +1,19 @@
+import type { OpenRecords } from '@Domain/Records/openRecords';
+import { compareByOrder } from '@Domain/Records/order';
+
+import { isProjectOpen, type Project } from './project';
+
+export function selectOpenProjects(projects: OpenRecords['projects']): Project[] {
+  return [...projects.values()].filter(isProjectOpen).sort(compareByOrder);
+}
+
+/** Ignores case and surrounding whitespace. */
+export function findOpenProjectByTitle(
+  projects: OpenRecords['projects'],
+  title: string,
+): Project | undefined {
+  const lowercaseTitle = title.trim().toLowerCase();
+  return selectOpenProjects(projects).find(
+    (project) => project.title.toLowerCase() === lowercaseTitle,
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  addMinutes,
+  toClockTime,
+  toInstant,
+  toLocalDate,
+  type ClockTime,
+} from '@Domain/Time/instant';
+import { createIntervalFromDuration, getDurationMin, type Interval } from '@Domain/Time/interval';
+import type { LocalDate } from '@Domain/Time/localDate';
+
+import type { Task, TaskPatch } from './task';
+
+export type TimeSlot = Interval;
+export type ScheduledTask = Task & TimeSlot;
+
+export const DEFAULT_START_TIME: ClockTime = '09:00';
+
+export const CLEAR_TIME_SLOT_PATCH: TaskPatch = {
+  start: undefined,
+  end: undefined,
+  reminderOffsetMin: undefined,
+  snoozedUntil: undefined,
+};
+
+export function hasTimeSlot(task: Task): task is ScheduledTask {
+  return task.start !== undefined && task.end !== undefined;
+}
+
+/** A first slot that the user chose reminds at its start. Otherwise the reminder is unchanged. */
+export function createTimeSlotPatch(
+  task: Task,
+  { start, end }: TimeSlot,
+  source: 'user' | 'planner',
+): TaskPatch {
+  const isFirstUserSlot = source === 'user' && !hasTimeSlot(task);
+  return {
+    start,
+    end,
+    reminderOffsetMin: isFirstUserSlot ? 0 : task.reminderOffsetMin,
+    snoozedUntil: undefined,
+  };
+}
+
+/** A new estimate also resizes the task's time slot. */
+export function createEstimatePatch(task: Task, estimateMin: number | undefined): TaskPatch {
+  const shouldResize =
+    hasTimeSlot(task) && estimateMin !== undefined && estimateMin !== task.estimateMin;
+  return shouldResize ? { estimateMin, end: addMinutes(task.start, estimateMin) } : { estimateMin };
+}
+
+/**
+ * Returns the slot that a time form starts with: the task's own, or `DEFAULT_START_TIME` on its
+ * due date. A date in the past becomes `today`.
+ */
+export function getInitialTimeSlot(
+  task: Task,
+  today: LocalDate,
+  defaultEstimateMin: number,
+): TimeSlot {
+  const { date, time, durationMin } = hasTimeSlot(task)
+    ? {
+        date: toLocalDate(task.start),
+        time: toClockTime(task.start),
+        durationMin: getDurationMin(task),
+      }
+    : {
+        date: task.due ?? today,
+        time: DEFAULT_START_TIME,
+        durationMin: task.estimateMin ?? defaultEstimateMin,
+      };
+  return createIntervalFromDuration(toInstant(date < today ? today : date, time), durationMin);
+}

@@ -1,0 +1,113 @@
+import moment from 'moment';
+import { z } from 'zod';
+
+/** A calendar date as `YYYY-MM-DD`. String comparison orders it chronologically. */
+export type LocalDate = string;
+export const localDateSchema = z.iso.date();
+
+/** 0 is Sunday, 6 is Saturday. */
+export type Weekday = number;
+export const weekdaySchema = z.int().min(0).max(6);
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+export interface DateParts {
+  year: number;
+  /** 1 is January. */
+  month: number;
+  day: number;
+}
+
+export const DAYS_PER_WEEK = 7;
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function joinDateParts({ year, month, day }: DateParts): LocalDate {
+  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+}
+
+export function getDateParts(date: LocalDate): DateParts {
+  return {
+    year: Number(date.slice(0, 4)),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+/** Returns `undefined` for a date that does not exist, such as 30 February. */
+export function createLocalDate(parts: DateParts): LocalDate | undefined {
+  const date = joinDateParts(parts);
+  return z.regexes.date.test(date) ? date : undefined;
+}
+
+/** UTC mode keeps date arithmetic independent of the device's time zone. */
+export function toUtcMoment(date: LocalDate): moment.Moment {
+  const { year, month, day } = getDateParts(date);
+  return moment.utc(Date.UTC(year, month - 1, day));
+}
+
+function fromMoment(value: moment.Moment): LocalDate {
+  return joinDateParts({ year: value.year(), month: value.month() + 1, day: value.date() });
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return fromMoment(toUtcMoment(date).add(dayCount, 'days'));
+}
+
+/** Clamps to the last day of a shorter month. */
+export function addMonths(date: LocalDate, monthCount: number): LocalDate {
+  return fromMoment(toUtcMoment(date).add(monthCount, 'months'));
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return toUtcMoment(endDate).diff(toUtcMoment(startDate), 'days');
+}
+
+export function getWeekday(date: LocalDate): Weekday {
+  return toUtcMoment(date).day();
+}
+
+/** Returns the first `weekday` strictly after `date`. */
+export function findNextWeekday(date: LocalDate, weekday: Weekday): LocalDate {
+  return addDays(date, ((weekday - getWeekday(date) + 6) % DAYS_PER_WEEK) + 1);
+}
+
+export function listWeekdays(firstWeekday: Weekday): Weekday[] {
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
+  );
+}
+
+export function getWeekRange(date: LocalDate, firstWeekday: Weekday): DateRange {
+  const startDate = addDays(date, -listWeekdays(firstWeekday).indexOf(getWeekday(date)));
+  return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  return {
+    startDate: fromMoment(toUtcMoment(date).startOf('month')),
+    endDate: fromMoment(toUtcMoment(date).endOf('month')),
+  };
+}
+
+/** Returns the whole weeks that cover the month of `date`. */
+export function getMonthGridRange(date: LocalDate, firstWeekday: Weekday): DateRange {
+  const monthRange = getMonthRange(date);
+  return {
+    startDate: getWeekRange(monthRange.startDate, firstWeekday).startDate,
+    endDate: getWeekRange(monthRange.endDate, firstWeekday).endDate,
+  };
+}
+
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}

@@ -1,0 +1,6 @@
+import type { Clock } from './Clock';
+
+export const deviceClock: Clock = {
+  getNow: () => Date.now(),
+  getUtcOffsetMin: () => -new Date().getTimezoneOffset(),
+};

@@ -1,0 +1,5 @@
+export interface Haptics {
+  playImpact(): void;
+  playSelection(): void;
+  playSuccess(): void;
+}
