@@ -1,0 +1,34 @@
+import type { CategoryOption } from '@Components/Base/CategoryGrid';
+import { CATEGORIES } from '@Constants/categories';
+
+/** Outcomes that ask further questions. */
+export type ClarifyStep = 'next' | 'project' | 'doNow' | 'appointment' | 'delegate';
+export type ClarifyOutcome = ClarifyStep | 'someday' | 'reference' | 'trash';
+
+export const CLARIFY_OPTIONS: readonly CategoryOption<ClarifyOutcome>[] = [
+  { ...CATEGORIES.next, value: 'next', description: 'I can do it soon' },
+  { ...CATEGORIES.project, value: 'project', description: 'It takes several steps' },
+  {
+    value: 'doNow',
+    label: 'Do now',
+    description: 'Under 2 minutes',
+    icon: 'timer',
+    color: CATEGORIES.done.color,
+  },
+  {
+    ...CATEGORIES.event,
+    value: 'appointment',
+    label: 'Appointment',
+    description: 'It has a fixed time',
+  },
+  {
+    value: 'delegate',
+    label: 'Delegate',
+    description: 'Someone else does it',
+    icon: 'people',
+    color: CATEGORIES.waiting.color,
+  },
+  { ...CATEGORIES.someday, value: 'someday', description: 'Maybe, not now' },
+  { ...CATEGORIES.reference, value: 'reference', description: 'Keep it to look up' },
+  { ...CATEGORIES.trashed, value: 'trash', description: 'No longer needed' },
+];

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@Components/Base/AppText';
+import { Card } from '@Components/Base/Card';
+import { Icon } from '@Components/Base/Icon';
+import { TextButton, type LabeledAction } from '@Components/Base/TextButton';
+import type { IconName } from '@Constants/icons';
+import { SPACING, type ColorToken } from '@Constants/theme';
+
+interface BannerProps {
+  icon: IconName;
+  color?: ColorToken;
+  title: string;
+  message?: string;
+  action?: LabeledAction;
+}
+
+export function Banner({
+  icon,
+  color = 'warning',
+  title,
+  message,
+  action,
+}: BannerProps): ReactNode {
+  return (
+    <Card tint={color} style={styles.banner}>
+      <Icon name={icon} color={color} size={22} />
+      <View style={styles.labels}>
+        <AppText variant="callout">{title}</AppText>
+        {message !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <TextButton {...action} color={color} style={styles.action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
+  },
+  labels: { flex: 1, paddingVertical: 6 },
+  action: { maxWidth: '35%' },
+});

@@ -1,0 +1,38 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, type ComponentType, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@Constants/theme';
+import { IsInBottomSheetContext } from '@Contexts/SheetContext';
+import { useTheme } from '@Contexts/ThemeContext';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  variant?: TextVariant;
+}
+
+/** A themed input without a box. In a bottom sheet, it keeps the sheet above the keyboard. */
+export function AppTextInput({
+  variant = 'body',
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const isInBottomSheet = useContext(IsInBottomSheetContext);
+  const Input = (
+    isInBottomSheet ? BottomSheetTextInput : TextInput
+  ) as ComponentType<AppTextInputProps>;
+  // `lineHeight` is omitted because it misaligns the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  return (
+    <Input
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accentText}
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+      style={[{ padding: 0, fontFamily, fontSize, color: colors.text }, style]}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@Components/Base/AppText';
+import { IconButton } from '@Components/Base/IconButton';
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
+import { ScreenLayoutContext } from '@Contexts/ScreenLayoutContext';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+
+const DISMISS_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+  minimize: { icon: 'chevron-down', label: 'Minimize' },
+} as const;
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** `IconButton`s. With the Capture button, at most two fit beside a centered title. */
+  actions?: ReactNode;
+  dismissButton?: keyof typeof DISMISS_BUTTONS;
+  /** Defaults to going back. */
+  onDismiss?: () => void;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  dismissButton = 'back',
+  onDismiss,
+}: ScreenHeaderProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { isTopLevel } = useContext(ScreenLayoutContext);
+  return (
+    <View style={styles.header}>
+      {!isTopLevel && (
+        <View style={styles.side}>
+          <IconButton
+            {...DISMISS_BUTTONS[dismissButton]}
+            onPress={onDismiss ?? (() => navigation.goBack())}
+          />
+        </View>
+      )}
+      <View style={styles.labels}>
+        <AppText
+          role="heading"
+          variant={isTopLevel ? 'largeTitle' : 'heading'}
+          numberOfLines={2}
+          isCentered={!isTopLevel}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText
+            variant={isTopLevel ? 'callout' : 'caption'}
+            color="textSecondary"
+            numberOfLines={2}
+            isCentered={!isTopLevel}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg - 2,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  labels: { flex: 1, paddingHorizontal: 2 },
+  side: { minWidth: 2 * MIN_TOUCH_SIZE + SPACING.xs, flexDirection: 'row', gap: SPACING.xs },
+  actions: { justifyContent: 'flex-end' },
+});

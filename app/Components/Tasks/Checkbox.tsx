@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { Icon } from '@Components/Base/Icon';
+import { Touchable } from '@Components/Base/Touchable';
+import { MIN_TOUCH_SIZE, RADII, type ColorToken } from '@Constants/theme';
+import { useTheme } from '@Contexts/ThemeContext';
+
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  /** The color of the unchecked ring. */
+  color?: ColorToken;
+  onPress: () => void;
+}
+
+export function Checkbox({
+  label,
+  isChecked,
+  color = 'textSecondary',
+  onPress,
+}: CheckboxProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      style={styles.touchArea}
+      onPress={onPress}
+    >
+      <View style={[styles.ring, { borderColor: isChecked ? colors.accent : colors[color] }]}>
+        {isChecked && (
+          <Animated.View
+            entering={ZoomIn.duration(140)}
+            style={[styles.fill, { backgroundColor: colors.accent }]}
+          >
+            <Icon name="checkmark-sharp" size={16} color="onAccent" />
+          </Animated.View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: {
+    width: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: { width: 24, height: 24, borderWidth: 2, borderRadius: RADII.full },
+  fill: {
+    position: 'absolute',
+    inset: -2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+});

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@Components/Base/Button';
+import { TimeSlotFields } from '@Components/Form/TimeSlotFields';
+import { SheetHeader } from '@Components/Overlays/SheetHeader';
+import { useSheet } from '@Contexts/SheetContext';
+import type { Task, TaskPatch } from '@Domain/Tasks/task';
+import {
+  CLEAR_TIME_SLOT_PATCH,
+  createTimeSlotPatch,
+  getInitialTimeSlot,
+  hasTimeSlot,
+} from '@Domain/Tasks/timeSlot';
+import { useSettings } from '@Hooks/useSettings';
+import { useTaskActions } from '@Hooks/useTaskActions';
+import { useDateFormatter, useToday } from '@Hooks/useTime';
+
+/** Adds, changes or removes the time slot of `task`. */
+export function TimeSlotSheet({ task }: { task: Task }): ReactNode {
+  const { closeSheet } = useSheet();
+  const { updateTask } = useTaskActions();
+  const { defaultEstimateMin } = useSettings();
+  const { formatDateTime } = useDateFormatter();
+  const today = useToday();
+  const [timeSlot, setTimeSlot] = useState(() =>
+    getInitialTimeSlot(task, today, defaultEstimateMin),
+  );
+
+  function savePatch(patch: TaskPatch, undoMessage: string): void {
+    if (updateTask(task.id, patch, undoMessage)) closeSheet();
+  }
+
+  return (
+    <>
+      <SheetHeader title={hasTimeSlot(task) ? 'Change time' : 'Add time'} subtitle={task.title} />
+      <TimeSlotFields timeSlot={timeSlot} onChange={setTimeSlot} />
+      <Button
+        label="Save time"
+        onPress={() =>
+          savePatch(
+            createTimeSlotPatch(task, timeSlot, 'user'),
+            `Scheduled: ${formatDateTime(timeSlot.start)}`,
+          )
+        }
+      />
+      {hasTimeSlot(task) && (
+        <Button
+          label="Remove time"
+          variant="destructive"
+          onPress={() => savePatch(CLEAR_TIME_SLOT_PATCH, 'Time removed')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { createContext } from 'react';
+
+export interface ScreenLayout {
+  /** A top-level screen has a large title and no back button. */
+  isTopLevel: boolean;
+  /** Whether the surrounding navigation already shows a Capture button. */
+  hasCaptureButton: boolean;
+}
+
+export const ScreenLayoutContext = createContext<ScreenLayout>({
+  isTopLevel: false,
+  hasCaptureButton: false,
+});
+
+export interface ContentInsets {
+  /** Keeps the end of scrolling content clear of the controls that float over it. */
+  paddingBottom: number;
+  /** The height of the footer, which moves up with the keyboard. */
+  footerHeight: number;
+}
+
+export const ContentInsetsContext = createContext<ContentInsets>({
+  paddingBottom: 0,
+  footerHeight: 0,
+});

@@ -1,0 +1,26 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+
+import { SheetProvider } from '@Components/Overlays/SheetProvider';
+import { useTheme } from '@Contexts/ThemeContext';
+
+import { RootStack } from './RootStack';
+
+export function Navigation(): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <SheetProvider>
+        <RootStack />
+      </SheetProvider>
+    </NavigationContainer>
+  );
+}

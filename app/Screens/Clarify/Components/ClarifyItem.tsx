@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+
+import { CategoryGrid } from '@Components/Base/CategoryGrid';
+import {
+  CLARIFY_OPTIONS,
+  type ClarifyOutcome,
+  type ClarifyStep,
+} from '@Components/Clarify/clarifyOutcomes';
+import { useRuntime } from '@Contexts/RuntimeContext';
+import { setTaskStatus, trashTask } from '@Domain/Tasks/taskCommands';
+import { useCommand } from '@Hooks/useCommand';
+import { useHardwareBack } from '@Hooks/useHardwareBack';
+
+import { AppointmentStep } from './AppointmentStep';
+import { DelegateStep } from './DelegateStep';
+import { DoNowStep } from './DoNowStep';
+import { NextActionStep } from './NextActionStep';
+import { ProjectStep } from './ProjectStep';
+import { StepLayout, type StepProps } from './StepLayout';
+
+const STEP_COMPONENTS: Record<ClarifyStep, (props: StepProps) => ReactNode> = {
+  next: NextActionStep,
+  project: ProjectStep,
+  doNow: DoNowStep,
+  appointment: AppointmentStep,
+  delegate: DelegateStep,
+};
+
+export function ClarifyItem({ task, queue }: Pick<StepProps, 'task' | 'queue'>): ReactNode {
+  const { services, events } = useRuntime();
+  const executeCommand = useCommand();
+  const [step, setStep] = useState<ClarifyStep>();
+  useHardwareBack(step !== undefined, () => setStep(undefined));
+
+  const applyDecision: StepProps['applyDecision'] = (
+    command,
+    { isReversible } = { isReversible: true },
+  ) => {
+    if (queue.isDoubleTap()) return;
+    // An edited title must be stored first, or Back would find the task changed since the decision.
+    events.emit('flushDrafts');
+    const commit = executeCommand((records, commandContext) => {
+      const currentTask = records.tasks.get(task.id);
+      return currentTask ? command(currentTask, commandContext, records) : [];
+    });
+    if (!commit) return;
+    services.haptics.playSelection();
+    queue.recordDecision({ taskId: task.id, commit, isReversible });
+  };
+
+  function selectOutcome(outcome: ClarifyOutcome): void {
+    if (outcome === 'trash') applyDecision(trashTask);
+    else if (outcome === 'someday' || outcome === 'reference')
+      applyDecision((current, { now }) => setTaskStatus(current, outcome, now));
+    else setStep(outcome);
+  }
+
+  if (step) {
+    const Step = STEP_COMPONENTS[step];
+    return (
+      <Step
+        task={task}
+        queue={queue}
+        applyDecision={applyDecision}
+        onBack={() => setStep(undefined)}
+      />
+    );
+  }
+  return (
+    <StepLayout task={task} queue={queue} question="What is it?">
+      <CategoryGrid options={CLARIFY_OPTIONS} onSelect={selectOutcome} />
+    </StepLayout>
+  );
+}

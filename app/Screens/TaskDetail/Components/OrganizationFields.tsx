@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@Components/Base/ListGroup';
+import { PropertyRow } from '@Components/Form/PropertyRow';
+import { AreaSheet } from '@Components/Pickers/AreaSheet';
+import { ContextSheet } from '@Components/Pickers/ContextSheet';
+import { ProjectSheet } from '@Components/Pickers/ProjectSheet';
+import { StatusSheet } from '@Components/Pickers/StatusSheet';
+import { CATEGORIES } from '@Constants/categories';
+import { getTaskArea } from '@Domain/Areas/getTaskArea';
+import { resolveContexts } from '@Domain/Contexts/contextIndex';
+import { getTaskProject } from '@Domain/Tasks/availability';
+import { isTaskOpen, type OpenTaskStatus, type Task } from '@Domain/Tasks/task';
+import { setTaskStatus } from '@Domain/Tasks/taskCommands';
+import { useRecords } from '@Hooks/useRecords';
+import { useTaskActions } from '@Hooks/useTaskActions';
+
+export function OrganizationFields({ task }: { task: Task }): ReactNode {
+  const { updateTask, executeTaskCommand } = useTaskActions();
+  const project = useRecords((records) => getTaskProject(task, records.projects));
+  const area = useRecords((records) => getTaskArea(task, records));
+  const contexts = useRecords((records) => records.contexts);
+  const contextLabels = resolveContexts(task.contextIds, contexts).map(
+    (context) => `@${context.name}`,
+  );
+
+  function setStatus(status: OpenTaskStatus): void {
+    executeTaskCommand(task.id, (current, now) => setTaskStatus(current, status, now));
+  }
+
+  return (
+    <ListGroup>
+      <PropertyRow
+        title="Status"
+        icon="file-tray-outline"
+        value={CATEGORIES[task.status].label}
+        sheet={
+          <StatusSheet
+            selectedStatus={isTaskOpen(task) ? task.status : undefined}
+            onSelect={setStatus}
+          />
+        }
+      />
+      <PropertyRow
+        title="Project"
+        icon="folder-outline"
+        value={project?.title}
+        sheet={
+          <ProjectSheet
+            selectedProjectId={project?.id}
+            onSelect={(projectId) => updateTask(task.id, { projectId })}
+          />
+        }
+      />
+      <PropertyRow
+        title="Contexts"
+        icon="at"
+        value={contextLabels.join(' ')}
+        sheet={
+          <ContextSheet
+            initialContextIds={task.contextIds}
+            onChange={(contextIds) => updateTask(task.id, { contextIds })}
+          />
+        }
+      />
+      <PropertyRow
+        title="Area"
+        icon="layers-outline"
+        value={area?.title}
+        sheet={
+          <AreaSheet
+            selectedAreaId={area?.id}
+            onSelect={(areaId) => updateTask(task.id, { areaId })}
+          />
+        }
+      />
+    </ListGroup>
+  );
+}

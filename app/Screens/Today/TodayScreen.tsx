@@ -1,0 +1,77 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Timeline } from '@Components/Agenda/Timeline';
+import { Chip } from '@Components/Base/Chip';
+import { CalendarAccessBanner } from '@Components/Calendar/CalendarAccessBanner';
+import { DayStrip } from '@Components/Calendar/DayStrip';
+import { CALENDAR_DRAWING } from '@Components/Feedback/drawings';
+import { EmptyState } from '@Components/Feedback/EmptyState';
+import { Screen } from '@Components/Layout/Screen';
+import { TaskList } from '@Components/Tasks/TaskList';
+import { listItemKinds } from '@Domain/Agenda/dayAgenda';
+import type { LocalDate } from '@Domain/Time/localDate';
+import { useDateFormatter, useToday } from '@Hooks/useTime';
+import type { TabParamList } from '@Types/navigation';
+
+import { FreeIntervalRow } from './Components/FreeIntervalRow';
+import { NextStepCard } from './Components/NextStepCard';
+import { useDayOverview } from './hooks/useDayOverview';
+import { styles } from './styles';
+
+export function TodayScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Today'>): ReactNode {
+  const today = useToday();
+  const date = route.params?.date ?? today;
+  const { weekAgendas, agenda, calendarStatus, sections, shouldSuggestNextStep } =
+    useDayOverview(date);
+  const { formatRelativeDate, formatLongDate } = useDateFormatter();
+  const isEmptyOtherDay =
+    date !== today && calendarStatus !== 'loading' && listItemKinds(agenda).length === 0;
+
+  // Without a date parameter, the screen follows the current day past midnight.
+  function selectDate(selectedDate: LocalDate): void {
+    navigation.setParams({ date: selectedDate === today ? undefined : selectedDate });
+  }
+
+  return (
+    <Screen
+      title={formatRelativeDate(date)}
+      subtitle={formatLongDate(date)}
+      actions={
+        date !== today && (
+          <Chip
+            label="Today"
+            aria-label="Go to today"
+            tint="accentText"
+            onPress={() => selectDate(today)}
+          />
+        )
+      }
+    >
+      <DayStrip agendas={weekAgendas} selectedDate={date} onSelect={selectDate} />
+      <TaskList
+        sections={sections}
+        header={
+          <View style={styles.overview}>
+            <CalendarAccessBanner status={calendarStatus} />
+            {shouldSuggestNextStep && <NextStepCard />}
+            <Timeline agenda={agenda} FreeInterval={FreeIntervalRow} />
+          </View>
+        }
+        emptyState={
+          isEmptyOtherDay ? (
+            <EmptyState
+              drawing={CALENDAR_DRAWING}
+              title="A clear day"
+              message="Nothing is scheduled or due."
+            />
+          ) : undefined
+        }
+      />
+    </Screen>
+  );
+}
