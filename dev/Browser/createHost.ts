@@ -1,0 +1,47 @@
+import { TextInput } from 'react-native';
+
+import { deviceSystem } from '@Services/System/deviceSystem';
+import type { System } from '@Services/System/System';
+
+import type { DevHost } from '../DevHost';
+import { devOptionsSchema } from '../devOptions';
+import { BrowserStyledTextInput } from './BrowserStyledTextInput';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
+import { loadBrowserDatabaseFile } from './loadBrowserDatabaseFile';
+import { silentHaptics } from '../Fakes/silentHaptics';
+
+const browserSystem: System = {
+  ...deviceSystem,
+  openAppSettings: async () =>
+    window.alert('On a phone, this opens the system settings for Daybraid.'),
+  setWindowAppearance(_theme, backgroundColor) {
+    document.body.style.backgroundColor = backgroundColor;
+  },
+};
+
+export async function createHost(): Promise<DevHost> {
+  // BottomSheetTextInput calls this method, which react-native-web lacks.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+
+  // Focusing a field in a sheet that is still sliding in would scroll the sheet out of position.
+  const focusElement = HTMLElement.prototype.focus;
+  HTMLElement.prototype.focus = function focusWithoutScrolling() {
+    focusElement.call(this, { preventScroll: true });
+  };
+
+  const options = devOptionsSchema.parse(Object.fromEntries(new URLSearchParams(location.search)));
+  return {
+    options,
+    services: {
+      databaseFile: await loadBrowserDatabaseFile(options.scenario),
+      keyValueStore: createBrowserKeyValueStore(options.scenario),
+      haptics: silentHaptics,
+      system: browserSystem,
+      StyledTextInput: BrowserStyledTextInput,
+      TimePicker: BrowserTimePicker,
+    },
+  };
+}

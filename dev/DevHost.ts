@@ -1,0 +1,12 @@
+import type { Services } from '@Services/Services';
+
+import type { DevOptions } from './devOptions';
+
+/** What differs between running the dev entry in a browser and in a development build. */
+export interface DevHost {
+  options: DevOptions;
+  services: Pick<
+    Services,
+    'databaseFile' | 'keyValueStore' | 'haptics' | 'system' | 'StyledTextInput' | 'TimePicker'
+  >;
+}

@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '../previewTest';
+
+const ANIMATION_DURATION_MS = 450;
+
+/** Writes screenshots/<project>/<name>.<light|dark>.png. */
+export async function saveScreenshots(page: Page, name: string) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: `screenshots/${test.info().project.name}/${name}.${colorScheme}.png`,
+    });
+  }
+}
