@@ -13,9 +13,10 @@ export function useDayAgendas({ startDate, endDate }: DateRange): {
 } {
   const { events, status } = useCalendarEvents({ startDate, endDate });
   const tasks = useRecords((records) => records.tasks);
+  const classEntries = useRecords((records) => records.classEntries);
   const agendas = useMemo(
-    () => buildDayAgendas({ startDate, endDate }, { tasks, events }),
-    [startDate, endDate, tasks, events],
+    () => buildDayAgendas({ startDate, endDate }, { tasks, classEntries, events }),
+    [startDate, endDate, tasks, classEntries, events],
   );
   return { agendas, calendarStatus: status };
 }

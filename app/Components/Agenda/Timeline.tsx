@@ -10,6 +10,7 @@ import { createStyles } from '@Hooks/createStyles';
 import { useSettings } from '@Hooks/useSettings';
 import { useCurrentMinute, useDateFormatter } from '@Hooks/useTime';
 
+import { ClassCard } from './ClassCard';
 import { EventCard } from './EventCard';
 import { TimelineEntry } from './TimelineEntry';
 
@@ -30,6 +31,7 @@ export function Timeline({ agenda, FreeInterval, TaskAccessory }: TimelineProps)
 
   function renderItem(item: AgendaItem, isNarrow: boolean): ReactNode {
     if (item.kind === 'event') return <EventCard event={item.event} isNarrow={isNarrow} />;
+    if (item.kind === 'classEntry') return <ClassCard item={item} isNarrow={isNarrow} />;
     return (
       <View style={styles.taskCard}>
         <TaskRow

@@ -1,15 +1,26 @@
 import { getEventKey, isEventBusy, type CalendarEvent } from '@Domain/Calendar/calendarEvent';
+import type { ClassEntry } from '@Domain/Classes/classEntry';
+import { selectClassesOnDate } from '@Domain/Classes/classOccurrences';
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import { compareByPriority } from '@Domain/Tasks/availability';
 import type { Task } from '@Domain/Tasks/task';
 import { hasTimeSlot, type ScheduledTask } from '@Domain/Tasks/timeSlot';
-import { hasOverlap, toInterval, type Interval } from '@Domain/Time/interval';
+import {
+  createIntervalFromTimes,
+  hasOverlap,
+  toInterval,
+  type Interval,
+} from '@Domain/Time/interval';
 import { listDates, type DateRange, type LocalDate } from '@Domain/Time/localDate';
 
 /** `start` and `end` are the item's own, and can lie outside the day that lists it. */
 export type AgendaItem = Interval & { key: string } & (
-    { kind: 'event'; event: CalendarEvent } | { kind: 'task'; task: ScheduledTask }
+    | { kind: 'event'; event: CalendarEvent }
+    | { kind: 'classEntry'; classEntry: ClassEntry }
+    | { kind: 'task'; task: ScheduledTask }
   );
+
+export type ClassAgendaItem = Extract<AgendaItem, { kind: 'classEntry' }>;
 
 export interface DayAgenda {
   date: LocalDate;
@@ -21,7 +32,7 @@ export interface DayAgenda {
   dueTasks: Task[];
 }
 
-export interface AgendaSources extends Pick<OpenRecords, 'tasks'> {
+export interface AgendaSources extends Pick<OpenRecords, 'tasks' | 'classEntries'> {
   events: readonly CalendarEvent[];
 }
 
@@ -38,12 +49,30 @@ function createTaskItem(task: ScheduledTask): AgendaItem {
   return { kind: 'task', key: `task:${task.id}`, start: task.start, end: task.end, task };
 }
 
+function createClassItem(classEntry: ClassEntry, date: LocalDate): AgendaItem {
+  const { start, end } = createIntervalFromTimes(date, classEntry.start, classEntry.end);
+  return { kind: 'classEntry', key: `classEntry:${classEntry.id}:${date}`, start, end, classEntry };
+}
+
+export function getItemTitle(item: AgendaItem): string {
+  switch (item.kind) {
+    case 'event':
+      return item.event.title;
+    case 'classEntry':
+      return item.classEntry.title;
+    case 'task':
+      return item.task.title;
+  }
+}
+
 export function buildDayAgenda(date: LocalDate, sources: AgendaSources): DayAgenda {
   const dayInterval = toInterval({ startDate: date, endDate: date });
   const events = sources.events.filter(
     (event) => event.status !== 'canceled' && hasOverlap(event, dayInterval),
   );
   const timedItems = events.filter((event) => !event.allDay).map(createEventItem);
+  for (const classEntry of selectClassesOnDate(sources.classEntries.values(), date))
+    timedItems.push(createClassItem(classEntry, date));
   const dueTasks: Task[] = [];
   for (const task of sources.tasks.values()) {
     if (!isAgendaTask(task)) continue;

@@ -11,10 +11,11 @@ export const classEntrySchema = syncedRecordSchema.extend({
   start: clockTimeSchema,
   end: clockTimeSchema,
   location: z.string().optional(),
+  /** A name from `CLASS_COLORS`. */
   color: z.string(),
   startDate: localDateSchema.optional(),
   endDate: localDateSchema.optional(),
-  weekInterval: z.int().min(1),
+  weekInterval: z.int().min(1).max(52),
   excludedDates: z.array(localDateSchema),
 });
 

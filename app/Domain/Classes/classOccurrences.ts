@@ -1,0 +1,63 @@
+import { toUtcDate } from '@Domain/Time/instant';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  findNextWeekday,
+  getWeekday,
+  type LocalDate,
+} from '@Domain/Time/localDate';
+
+import type { ClassEntry } from './classEntry';
+
+type ClassRecurrence = Pick<
+  ClassEntry,
+  'weekday' | 'weekInterval' | 'startDate' | 'endDate' | 'excludedDates' | 'createdAt'
+>;
+
+/** Weeks count from `startDate`, or else from the day on which the class was created. */
+function countWeeksUntilActiveWeek(recurrence: ClassRecurrence, date: LocalDate): number {
+  const { weekInterval, startDate, createdAt } = recurrence;
+  if (weekInterval === 1) return 0;
+  const dayCount = countDaysBetween(startDate ?? toUtcDate(createdAt), date);
+  const weekIndex = Math.floor(dayCount / DAYS_PER_WEEK);
+  return Math.ceil(weekIndex / weekInterval) * weekInterval - weekIndex;
+}
+
+function isInTerm({ startDate, endDate }: ClassRecurrence, date: LocalDate): boolean {
+  return date >= (startDate ?? date) && date <= (endDate ?? date);
+}
+
+export function selectClassesOnDate(
+  classEntries: Iterable<ClassEntry>,
+  date: LocalDate,
+): ClassEntry[] {
+  const weekday = getWeekday(date);
+  return [...classEntries].filter(
+    (classEntry) =>
+      classEntry.weekday === weekday &&
+      isInTerm(classEntry, date) &&
+      !classEntry.excludedDates.includes(date) &&
+      countWeeksUntilActiveWeek(classEntry, date) === 0,
+  );
+}
+
+/** Returns the first `maxCount` dates of a class on or after `fromDate`, or all that remain. */
+export function listUpcomingClassDates(
+  recurrence: ClassRecurrence,
+  fromDate: LocalDate,
+  maxCount: number,
+): LocalDate[] {
+  const { weekday, weekInterval, startDate = fromDate, excludedDates } = recurrence;
+  const earliestDate = startDate > fromDate ? startDate : fromDate;
+  const weekdayDate = findNextWeekday(addDays(earliestDate, -1), weekday);
+  const weekOffset = countWeeksUntilActiveWeek(recurrence, weekdayDate);
+
+  const dates: LocalDate[] = [];
+  let date = addDays(weekdayDate, weekOffset * DAYS_PER_WEEK);
+  while (dates.length < maxCount && isInTerm(recurrence, date)) {
+    if (!excludedDates.includes(date)) dates.push(date);
+    date = addDays(date, weekInterval * DAYS_PER_WEEK);
+  }
+  return dates;
+}
