@@ -1,9 +1,18 @@
 import type { z } from 'zod';
 
 import { syncedRecordSchema } from '@Domain/Records/syncedRecord';
-import { instantSchema } from '@Domain/Time/instant';
+import { instantSchema, toUtcDate, type Instant } from '@Domain/Time/instant';
+import { addMonths } from '@Domain/Time/localDate';
 
 /** Each device creates at most one. The earliest `startedAt` applies to all synced devices. */
 export const trialSchema = syncedRecordSchema.extend({ startedAt: instantSchema });
 
 export type Trial = z.infer<typeof trialSchema>;
+
+const TRIAL_MONTH_COUNT = 12;
+
+/** Counts in UTC, so that the result is the same in every time zone. */
+export function getTrialEnd(startedAt: Instant): Instant {
+  const startDate = toUtcDate(startedAt);
+  return startedAt + Date.parse(addMonths(startDate, TRIAL_MONTH_COUNT)) - Date.parse(startDate);
+}

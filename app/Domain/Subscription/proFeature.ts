@@ -1,0 +1,10 @@
+export type ProFeature =
+  | 'calendar'
+  | 'planning'
+  | 'routines'
+  | 'focus'
+  | 'projects'
+  | 'classes'
+  | 'perspectives'
+  | 'sync'
+  | 'watch';

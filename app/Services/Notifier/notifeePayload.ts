@@ -1,0 +1,76 @@
+import {
+  AndroidImportance,
+  AndroidStyle,
+  type AndroidChannel,
+  type IOSNotificationCategory,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { LocalNotification, NotificationKind } from '@Domain/Notifications/localNotification';
+
+const ALERT = { importance: AndroidImportance.HIGH, sound: 'default' };
+
+const CHANNELS: Record<NotificationKind, Omit<AndroidChannel, 'id'>> = {
+  focusCountdown: { name: 'Focus countdown', vibration: false },
+  focusBoundary: { name: 'Focus and break alerts', ...ALERT },
+  digest: { name: 'Morning digest', sound: 'default' },
+  reviewReminder: { name: 'Weekly review', sound: 'default' },
+  taskReminder: { name: 'Task reminders', ...ALERT },
+  routineReminder: { name: 'Routine reminders', ...ALERT },
+};
+
+export function toAndroidChannel(kind: NotificationKind): AndroidChannel {
+  return { id: kind, ...CHANNELS[kind] };
+}
+
+/** On iOS, buttons belong to a category. They open the app, since no JavaScript runs without it. */
+export function toIosCategory({ actions = [] }: LocalNotification): IOSNotificationCategory {
+  return {
+    id: `actions:${actions.map(({ label }) => label).join()}`,
+    actions: actions.map(({ label }, index) => ({
+      id: `${index}`,
+      title: label,
+      foreground: true,
+    })),
+  };
+}
+
+/** Notifee parses Android text as HTML. */
+function escapeText(text: string): string {
+  if (Platform.OS !== 'android') return text;
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>');
+}
+
+export function toNotifeeNotification(notification: LocalNotification, now: number): Notification {
+  const { id, kind, triggerAt, countdownEndsAt, actions = [] } = notification;
+  const body = escapeText(notification.body);
+  return {
+    id,
+    title: escapeText(notification.title),
+    body,
+    data: { json: JSON.stringify(notification) },
+    ios: { sound: 'default', threadId: kind, categoryId: toIosCategory(notification).id },
+    android: {
+      channelId: kind,
+      pressAction: { id: 'default' },
+      actions: actions.map(({ label }, index) => ({
+        title: escapeText(label),
+        pressAction: { id: `${index}` },
+      })),
+      ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
+      ...(countdownEndsAt !== undefined && {
+        ongoing: true,
+        autoCancel: false,
+        showChronometer: true,
+        chronometerDirection: 'down',
+        timestamp: countdownEndsAt,
+        timeoutAfter: countdownEndsAt - Math.max(triggerAt, now),
+      }),
+    },
+  };
+}
+
+export function fromNotifeeNotification({ data }: Notification): LocalNotification | undefined {
+  return typeof data?.json === 'string' ? (JSON.parse(data.json) as LocalNotification) : undefined;
+}
