@@ -4,7 +4,7 @@ import type { CommandContext } from '@Domain/Records/syncedRecord';
 import { compareStrings } from '@Domain/Text/compareStrings';
 import { validateName } from '@Domain/Text/validateName';
 
-import { buildContext, normalizeContextName, type Context } from './context';
+import { buildContext, getDefaultContextIcon, normalizeContextName, type Context } from './context';
 
 /**
  * Two devices can each create a context with the same name. The record with the lowest id is the
@@ -21,18 +21,31 @@ const SUGGESTED_CONTEXT_NAMES = ['calls', 'computer', 'errands', 'home', 'office
 
 const indexCache = new WeakMap<OpenRecords['contexts'], ContextIndex>();
 
+/** Takes the icon and hours of `duplicate` where `context` has only the defaults. */
+function mergeDuplicate(context: Context, duplicate: Context): Context {
+  return {
+    ...context,
+    icon: context.icon === getDefaultContextIcon(context.name) ? duplicate.icon : context.icon,
+    availabilityWindow: context.availabilityWindow ?? duplicate.availabilityWindow,
+  };
+}
+
 function buildContextIndex(contexts: OpenRecords['contexts']): ContextIndex {
   const contextsByName = new Map<string, Context>();
-  const contextsById = new Map<string, Context>();
   const sortedContexts = [...contexts.values()].sort(
     (first, second) =>
       compareStrings(first.name, second.name) || compareStrings(first.id, second.id),
   );
   for (const context of sortedContexts) {
-    const canonicalContext = contextsByName.get(context.name) ?? context;
-    contextsByName.set(context.name, canonicalContext);
-    contextsById.set(context.id, canonicalContext);
+    const canonicalContext = contextsByName.get(context.name);
+    contextsByName.set(
+      context.name,
+      canonicalContext ? mergeDuplicate(canonicalContext, context) : context,
+    );
   }
+  const contextsById = new Map(
+    sortedContexts.map((context) => [context.id, contextsByName.get(context.name) ?? context]),
+  );
   return { contextsByName, contextsById };
 }
 

@@ -9,12 +9,15 @@ import {
   type CommandContext,
   type RecordFields,
 } from '@Domain/Records/syncedRecord';
-import { localDateSchema } from '@Domain/Time/localDate';
+import { instantSchema } from '@Domain/Time/instant';
+import { localDateSchema, type LocalDate } from '@Domain/Time/localDate';
 
 export const projectSchema = syncedRecordSchema.extend({
   title: z.string().max(MAX_TITLE_LENGTH),
   notes: z.string().max(MAX_NOTES_LENGTH),
   status: z.enum(['active', 'onHold', 'completed', 'dropped']),
+  /** When the project was completed or dropped. */
+  closedAt: instantSchema.optional(),
   areaId: idSchema.optional(),
   due: localDateSchema.optional(),
   isSequential: z.boolean(),
@@ -23,6 +26,7 @@ export const projectSchema = syncedRecordSchema.extend({
 });
 
 export type Project = z.infer<typeof projectSchema>;
+export type ProjectStatus = Project['status'];
 export type ProjectPatch = Partial<RecordFields<Project>>;
 
 export function buildProject(
@@ -41,4 +45,8 @@ export function buildProject(
 /** An open project can receive tasks. */
 export function isProjectOpen(project: Project): boolean {
   return project.status === 'active' || project.status === 'onHold';
+}
+
+export function isProjectOverdue(project: Project, today: LocalDate): boolean {
+  return isProjectOpen(project) && project.due !== undefined && project.due < today;
 }

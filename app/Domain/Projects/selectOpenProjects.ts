@@ -7,6 +7,10 @@ export function selectOpenProjects(projects: OpenRecords['projects']): Project[]
   return [...projects.values()].filter(isProjectOpen).sort(compareByOrder);
 }
 
+export function selectActiveProjects(projects: OpenRecords['projects']): Project[] {
+  return selectOpenProjects(projects).filter((project) => project.status === 'active');
+}
+
 /** Ignores case and surrounding whitespace. */
 export function findOpenProjectByTitle(
   projects: OpenRecords['projects'],
