@@ -12,6 +12,7 @@ interface CheckboxProps {
   isChecked: boolean;
   /** The color of the unchecked ring. */
   color?: ColorToken;
+  size?: number;
   onPress: () => void;
 }
 
@@ -19,6 +20,7 @@ export function Checkbox({
   label,
   isChecked,
   color = 'textSecondary',
+  size = 24,
   onPress,
 }: CheckboxProps): ReactNode {
   const { colors } = useTheme();
@@ -30,13 +32,18 @@ export function Checkbox({
       style={styles.touchArea}
       onPress={onPress}
     >
-      <View style={[styles.ring, { borderColor: isChecked ? colors.accent : colors[color] }]}>
+      <View
+        style={[
+          styles.ring,
+          { width: size, height: size, borderColor: isChecked ? colors.accent : colors[color] },
+        ]}
+      >
         {isChecked && (
           <Animated.View
             entering={ZoomIn.duration(140)}
             style={[styles.fill, { backgroundColor: colors.accent }]}
           >
-            <Icon name="checkmark-sharp" size={16} color="onAccent" />
+            <Icon name="checkmark-sharp" size={size - 8} color="onAccent" />
           </Animated.View>
         )}
       </View>
@@ -51,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ring: { width: 24, height: 24, borderWidth: 2, borderRadius: RADII.full },
+  ring: { borderWidth: 2, borderRadius: RADII.full },
   fill: {
     position: 'absolute',
     inset: -2,

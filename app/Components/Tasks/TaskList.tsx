@@ -1,8 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
-import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  memo,
+  useContext,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { ListGroupItem } from '@Components/Base/ListGroup';
 import { SectionHeader, type SectionHeaderProps } from '@Components/Base/SectionHeader';
+import { SelectionBar } from '@Components/Selection/SelectionBar';
+import { createSelectionStore, SelectionContext } from '@Components/Selection/selectionStore';
 import { SPACING } from '@Constants/theme';
 import { ContentInsetsContext } from '@Contexts/ScreenLayoutContext';
 import type { Task } from '@Domain/Tasks/task';
@@ -17,11 +32,17 @@ export interface TaskSection {
   rowOptions?: TaskRowOptions;
 }
 
+export interface TaskListHandle {
+  startSelection: () => void;
+  scrollToTop: () => void;
+}
+
 type ListItem =
   | { type: 'header'; key: string; header: SectionHeaderProps }
   | { type: 'task'; key: string; task: Task; section: TaskSection };
 
 interface TaskListProps {
+  ref?: Ref<TaskListHandle>;
   sections: readonly TaskSection[];
   header?: ReactElement;
   footer?: ReactElement;
@@ -31,6 +52,21 @@ interface TaskListProps {
 
 // The default keeps the first visible row in position, which hides rows inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
+
+function isSameVersion(first: Task, second: Task): boolean {
+  return (
+    first.id === second.id &&
+    first.updatedAt === second.updatedAt &&
+    first.updatedByDeviceId === second.updatedByDeviceId
+  );
+}
+
+/** Compares tasks by version, because a database query returns new objects for unchanged tasks. */
+const ListedTaskRow = memo(
+  TaskRow,
+  ({ task: previousTask, ...previousOptions }, { task, ...options }) =>
+    isSameVersion(previousTask, task) && shallow(previousOptions, options),
+);
 
 function flattenSection(section: TaskSection): ListItem[] {
   const { key, header, tasks } = section;
@@ -48,13 +84,14 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
   const { task, section } = item;
   return (
     <ListGroupItem isFirst={task === section.tasks[0]} isLast={task === section.tasks.at(-1)}>
-      <TaskRow task={task} {...section.rowOptions} />
+      <ListedTaskRow task={task} {...section.rowOptions} />
     </ListGroupItem>
   );
 }
 
-/** The virtualized list that every screen of tasks uses. */
+/** The virtualized list that every screen of tasks uses, with swipe actions and multi-select. */
 export function TaskList({
+  ref,
   sections,
   header,
   footer,
@@ -62,25 +99,51 @@ export function TaskList({
   onEndReached,
 }: TaskListProps): ReactNode {
   const { paddingBottom } = useContext(ContentInsetsContext);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [selectionStore] = useState(createSelectionStore);
+  const [selectionBarHeight, setSelectionBarHeight] = useState(0);
+  const isSelecting = useStore(selectionStore, (state) => state.isSelecting);
   const items = useMemo(() => sections.flatMap(flattenSection), [sections]);
+
+  useImperativeHandle(ref, () => ({
+    startSelection: () => selectionStore.setState({ isSelecting: true }),
+    scrollToTop: () => listRef.current?.scrollToTop(),
+  }));
+
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingTop: SPACING.xs,
-        paddingHorizontal: SPACING.lg,
-        paddingBottom,
-      }}
-      onEndReached={onEndReached}
-    />
+    <SelectionContext value={selectionStore}>
+      <View style={styles.container}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          ListEmptyComponent={emptyState}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingTop: SPACING.xs,
+            paddingHorizontal: SPACING.lg,
+            paddingBottom: paddingBottom + (isSelecting ? selectionBarHeight + SPACING.md : 0),
+          }}
+          onEndReached={onEndReached}
+        />
+        {isSelecting && (
+          <SelectionBar
+            selectionStore={selectionStore}
+            listedTasks={sections.flatMap((section) => section.tasks)}
+            style={{ bottom: paddingBottom }}
+            onLayout={(event) => setSelectionBarHeight(event.nativeEvent.layout.height)}
+          />
+        )}
+      </View>
+    </SelectionContext>
   );
 }
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,21 +1,26 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { AppText } from '@Components/Base/AppText';
 import { Icon } from '@Components/Base/Icon';
-import { Touchable } from '@Components/Base/Touchable';
-import { SPACING } from '@Constants/theme';
+import { Touchable, type TouchableProps } from '@Components/Base/Touchable';
+import { DeferSheet } from '@Components/Defer/DeferSheet';
+import { useRowSelection } from '@Components/Selection/useRowSelection';
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
+import { useSheet } from '@Contexts/SheetContext';
 import type { MetadataField } from '@Domain/Tasks/describeTask';
 import { isTaskOpen, type Task } from '@Domain/Tasks/task';
+import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { hasTimeSlot } from '@Domain/Tasks/timeSlot';
+import { createStyles } from '@Hooks/createStyles';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useTaskActions } from '@Hooks/useTaskActions';
 
 import { Checkbox } from './Checkbox';
-import { MetadataLine } from './MetadataLine';
+import { hasCheckbox, StatusIcon } from './StatusIcon';
+import { SwipeableRow } from './SwipeableRow';
+import { TaskSummary } from './TaskSummary';
 import { useAnimatedCompletion } from './useAnimatedCompletion';
-import { useTaskMetadata } from './useTaskMetadata';
 
 /** Pass module-level constants, so that the row renders only when its task changes. */
 export interface TaskRowOptions {
@@ -27,60 +32,110 @@ export interface TaskRowOptions {
   Footer?: (props: { task: Task }) => ReactNode;
 }
 
+const COMPLETE_SWIPE = { label: 'Done', icon: 'checkmark', color: 'routine' } as const;
+const DEFER_SWIPE = { label: 'Defer', icon: 'pause-circle-outline', color: 'focus' } as const;
+
+/** Exposes each of `handlers` to screen readers as a custom action, labeled with its key. */
+function createAccessibilityActionProps(handlers: Record<string, () => void>): TouchableProps {
+  return {
+    accessibilityActions: Object.keys(handlers).map((name) => ({ name, label: name })),
+    onAccessibilityAction: (event) => handlers[event.nativeEvent.actionName]?.(),
+  };
+}
+
+/** Inside a `TaskList`, the row can also be swiped, and selected with a long press. */
 export const TaskRow = memo(function TaskRow({
   task,
   hiddenFields,
   Accessory,
   Footer,
 }: TaskRowOptions & { task: Task }): ReactNode {
+  const styles = useStyles();
   const navigation = useAppNavigation();
+  const { showSheet } = useSheet();
   const { reopenTask } = useTaskActions();
-  const metadata = useTaskMetadata(task, hiddenFields);
+  const { isInList, isSelecting, isSelected, toggleSelection } = useRowSelection(task.id);
   const { isCompleting, collapseStyle, measureRow, startCompletion } = useAnimatedCompletion(task);
   const isOpen = isTaskOpen(task);
-  const details = [...metadata.map((part) => part.text), ...(task.flagged ? ['Flagged'] : [])];
+  const isActionable = isTaskActionable(task);
+
+  function showDeferSheet(): void {
+    showSheet(<DeferSheet tasks={[task]} />);
+  }
+
+  function getSummaryProps(): TouchableProps {
+    if (isSelecting)
+      return {
+        role: 'checkbox',
+        'aria-checked': isSelected,
+        onPress: toggleSelection,
+        onLongPress: toggleSelection,
+      };
+    return {
+      onPress: () => navigation.navigate('TaskDetail', { taskId: task.id }),
+      onLongPress: isInList ? toggleSelection : undefined,
+      ...createAccessibilityActionProps({
+        ...(isActionable && { Complete: startCompletion, Defer: showDeferSheet }),
+        ...(isInList && { Select: toggleSelection }),
+      }),
+    };
+  }
+
+  function renderLeadingControl(): ReactNode {
+    if (isSelecting) {
+      return (
+        <Touchable aria-hidden style={styles.selectionMark} onPress={toggleSelection}>
+          <Icon
+            name={isSelected ? 'checkbox' : 'square-outline'}
+            color={isSelected ? 'accentText' : 'textSecondary'}
+            size={26}
+          />
+        </Touchable>
+      );
+    }
+    if (!hasCheckbox(task)) return <StatusIcon task={task} />;
+    return (
+      <Checkbox
+        label={`${isOpen ? 'Complete' : 'Reopen'} ${task.title}`}
+        isChecked={isCompleting || !isOpen}
+        color={hasTimeSlot(task) ? 'accentText' : 'textSecondary'}
+        onPress={isOpen ? startCompletion : () => reopenTask(task)}
+      />
+    );
+  }
 
   return (
     <Animated.View style={[styles.container, collapseStyle]} onLayout={measureRow}>
-      <View style={styles.row}>
-        <Checkbox
-          label={`${isOpen ? 'Complete' : 'Reopen'} ${task.title}`}
-          isChecked={isCompleting || task.status === 'done'}
-          color={hasTimeSlot(task) ? 'accentText' : 'textSecondary'}
-          onPress={isOpen ? startCompletion : () => reopenTask(task)}
-        />
-        <Touchable
-          aria-label={[task.title, ...details].join(', ')}
-          style={styles.content}
-          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-        >
-          <View style={styles.labels}>
-            <AppText numberOfLines={2} color={isOpen && !isCompleting ? 'text' : 'textSecondary'}>
-              {task.title}
-            </AppText>
-            <MetadataLine parts={metadata} />
-          </View>
-          {task.flagged && <Icon name="flag" size={18} color="warning" />}
-        </Touchable>
-        {Accessory && <Accessory task={task} />}
-      </View>
-      {Footer && <Footer task={task} />}
+      <SwipeableRow
+        testId={`swipe-${task.id}`}
+        isEnabled={isInList && isActionable && !isSelecting}
+        leftAction={{ ...COMPLETE_SWIPE, onTrigger: startCompletion }}
+        rightAction={{ ...DEFER_SWIPE, onTrigger: showDeferSheet }}
+      >
+        <View style={[styles.row, isSelected && styles.selectedRow]}>
+          {renderLeadingControl()}
+          <TaskSummary
+            task={task}
+            hiddenFields={hiddenFields}
+            isDimmed={!isOpen || isCompleting}
+            {...getSummaryProps()}
+          />
+          {Accessory && !isSelecting && <Accessory task={task} />}
+        </View>
+        {Footer && !isSelecting && <Footer task={task} />}
+      </SwipeableRow>
     </Animated.View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ tints }) => ({
   container: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs, paddingRight: 6 },
-  content: {
-    flex: 1,
-    minHeight: 57,
-    flexDirection: 'row',
+  selectedRow: { backgroundColor: tints.accentText },
+  selectionMark: {
+    width: MIN_TOUCH_SIZE,
+    alignSelf: 'stretch',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: 2,
-    paddingRight: SPACING.sm,
-    paddingVertical: 9,
+    justifyContent: 'center',
   },
-  labels: { flex: 1 },
-});
+}));

@@ -7,14 +7,12 @@ import { useDateFormatter, useToday } from '@Hooks/useTime';
 
 export function useTaskMetadata(
   task: Task,
-  hiddenFields: readonly MetadataField[] = [],
+  hiddenFields?: readonly MetadataField[],
 ): MetadataPart[] {
   const today = useToday();
   const dateFormatter = useDateFormatter();
   const projectTitle = useRecords((records) => getTaskProject(task, records.projects)?.title);
   const contexts = useRecords((records) => records.contexts);
   const contextNames = resolveContexts(task.contextIds, contexts).map((context) => context.name);
-  return describeTask(task, { today, dateFormatter, projectTitle, contextNames }).filter(
-    (part) => !hiddenFields.includes(part.field),
-  );
+  return describeTask(task, { today, dateFormatter, projectTitle, contextNames }, hiddenFields);
 }

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { ListGroup } from '@Components/Base/ListGroup';
+import type { Task } from '@Domain/Tasks/task';
+
+import { ChecklistItemRow } from './ChecklistItemRow';
+import { NewChecklistItemRow } from './NewChecklistItemRow';
+
+export function ChecklistEditor({ task }: { task: Task }): ReactNode {
+  const { id, checklist = [] } = task;
+  return (
+    <ListGroup>
+      {checklist.map((item) => (
+        <ChecklistItemRow key={item.id} taskId={id} item={item} />
+      ))}
+      <NewChecklistItemRow
+        taskId={id}
+        placeholder={checklist.length === 0 ? 'Add a checklist' : 'Add a step'}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@Components/Base/AppText';
+import { Icon } from '@Components/Base/Icon';
+import { TextButton } from '@Components/Base/TextButton';
+import { AppTextInput } from '@Components/Form/AppTextInput';
+import { SPACING } from '@Constants/theme';
+import { useRuntime } from '@Contexts/RuntimeContext';
+import { addChecklistItems, validateChecklistText } from '@Domain/Tasks/checklistCommands';
+import { useAutosavedText } from '@Hooks/useAutosavedText';
+import { useCommand } from '@Hooks/useCommand';
+import { getTask } from '@Store/getTask';
+
+interface NewChecklistItemRowProps {
+  taskId: string;
+  placeholder: string;
+}
+
+/** Adds the typed text on Return, which keeps the focus, and when the user leaves the field. */
+export function NewChecklistItemRow({ taskId, placeholder }: NewChecklistItemRowProps): ReactNode {
+  const runtime = useRuntime();
+  const executeCommand = useCommand();
+
+  function addItems(text: string, isEditingFinished: boolean): boolean {
+    if (!isEditingFinished || validateChecklistText(text) !== undefined) return false;
+    const commit = executeCommand((_records, commandContext) => {
+      const task = getTask(runtime, taskId);
+      return task ? addChecklistItems(task, text, commandContext) : [];
+    });
+    return commit !== undefined;
+  }
+
+  const { value, onChangeText, onBlur: finishEditing } = useAutosavedText('', addItems);
+  const errorMessage = validateChecklistText(value);
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Icon name="add" color="accentText" />
+        <AppTextInput
+          aria-label="New step"
+          placeholder={placeholder}
+          value={value}
+          returnKeyType="next"
+          submitBehavior={value === '' ? 'blurAndSubmit' : 'submit'}
+          style={styles.input}
+          onChangeText={onChangeText}
+          onBlur={finishEditing}
+          onSubmitEditing={finishEditing}
+        />
+        {value !== '' && <TextButton label="Add" aria-label="Add step" onPress={finishEditing} />}
+      </View>
+      {errorMessage !== undefined && (
+        <AppText role="alert" variant="caption" color="danger" style={styles.error}>
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  input: { flex: 1, minWidth: 0, minHeight: 48 },
+  error: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,79 @@
+import type { SearchTerm } from '@Domain/Lists/searchQuery';
+import { OPEN_TASK_STATUSES, type Task, type TaskStatus } from '@Domain/Tasks/task';
+import type { SqlDatabase, SqlValue } from '@Services/SqlDatabase/SqlDatabase';
+
+import { queryRecords } from './recordQueries';
+
+export type ClosedTaskStatus = Extract<TaskStatus, 'done' | 'trashed'>;
+
+/** The statuses that search covers, in the order of its results. */
+export const SEARCHED_STATUSES = [...OPEN_TASK_STATUSES, 'done'] as const;
+
+/** SQLite treats a negative `LIMIT` as no limit. */
+const NO_LIMIT = -1;
+
+interface Condition {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+/** `task_by_status` covers the conditions and the sort, so only matching rows are read. */
+function queryTasksByStatus(
+  database: SqlDatabase,
+  status: TaskStatus,
+  conditions: readonly Condition[],
+  limit: number,
+): Task[] {
+  const filter = ['is_deleted = 0', 'status = ?', ...conditions.map(({ sql }) => sql)].join(
+    ' AND ',
+  );
+  return queryRecords(
+    database,
+    'task',
+    `INDEXED BY task_by_status WHERE ${filter} ORDER BY closed_at DESC LIMIT ?`,
+    [status, ...conditions.flatMap(({ parameters }) => parameters), limit],
+  );
+}
+
+/** Returns the most recently completed or trashed tasks first. */
+export function queryClosedTasks(
+  database: SqlDatabase,
+  status: ClosedTaskStatus,
+  limit = NO_LIMIT,
+): Task[] {
+  return queryTasksByStatus(database, status, [], limit);
+}
+
+export function countClosedTasks(database: SqlDatabase, status: ClosedTaskStatus): number {
+  const [row] = database.queryRows<{ taskCount: number }>(
+    'SELECT count(*) AS taskCount FROM task WHERE is_deleted = 0 AND status = ?',
+    [status],
+  );
+  return row?.taskCount ?? 0;
+}
+
+function createTermCondition({ text, projectIds }: SearchTerm): Condition {
+  const textMatch = String.raw`search_text LIKE ? ESCAPE '\'`;
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  if (projectIds.length === 0) return { sql: textMatch, parameters: [pattern] };
+  return {
+    sql: `(${textMatch} OR project_id IN (SELECT value FROM json_each(?)))`,
+    parameters: [pattern, JSON.stringify(projectIds)],
+  };
+}
+
+/** Returns up to `limit` tasks whose title, notes, checklist or project match each of `terms`. */
+export function searchTasks(
+  database: SqlDatabase,
+  terms: readonly SearchTerm[],
+  limit: number,
+): Task[] {
+  if (terms.length === 0) return [];
+  const conditions = terms.map(createTermCondition);
+  const tasks: Task[] = [];
+  for (const status of SEARCHED_STATUSES) {
+    if (tasks.length === limit) break;
+    tasks.push(...queryTasksByStatus(database, status, conditions, limit - tasks.length));
+  }
+  return tasks;
+}

@@ -1,0 +1,20 @@
+import type { OpenRecords } from '@Domain/Records/openRecords';
+import { selectTasksByStatus } from '@Domain/Tasks/selectTasksByStatus';
+import type { Task } from '@Domain/Tasks/task';
+import type { LocalDate } from '@Domain/Time/localDate';
+
+interface WaitingTasks {
+  /** Their follow-up date has arrived. */
+  followUpTasks: Task[];
+  pendingTasks: Task[];
+}
+
+export function selectWaitingTasks(tasks: OpenRecords['tasks'], today: LocalDate): WaitingTasks {
+  const waitingTasks = selectTasksByStatus(tasks, 'waiting');
+  const needsFollowUp = ({ followUpDate }: Task): boolean =>
+    followUpDate !== undefined && followUpDate <= today;
+  return {
+    followUpTasks: waitingTasks.filter(needsFollowUp),
+    pendingTasks: waitingTasks.filter((task) => !needsFollowUp(task)),
+  };
+}
