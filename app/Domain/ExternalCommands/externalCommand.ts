@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { idSchema } from '@Domain/Records/syncedRecord';
-import { instantSchema } from '@Domain/Time/instant';
+import { instantSchema, MINUTE_MS, type Instant } from '@Domain/Time/instant';
 import { localDateSchema } from '@Domain/Time/localDate';
 
 const taskReferenceSchema = z.object({ taskId: idSchema });
 
 const screenTargetSchema = z.union([
-  z.object({ name: z.literal(['Today', 'Inbox', 'WeeklyReview', 'Routines', 'Focus']) }),
+  z.object({ name: z.literal(['Today', 'WeeklyReview', 'Routines', 'Focus']) }),
   z.object({ name: z.literal('TaskDetail'), params: taskReferenceSchema }),
 ]);
 
@@ -30,3 +30,8 @@ export const externalCommandSchema = commandBodySchema.and(
 export type ScreenTarget = z.infer<typeof screenTargetSchema>;
 export type CommandBody = z.infer<typeof commandBodySchema>;
 export type ExternalCommand = z.infer<typeof externalCommandSchema>;
+
+/** A late change of screen would surprise the user. Commands that change records never expire. */
+export function isCommandExpired({ type, createdAt }: ExternalCommand, now: Instant): boolean {
+  return type === 'openScreen' && now - createdAt > MINUTE_MS;
+}

@@ -11,4 +11,6 @@ export interface NotificationContext {
   now: Instant;
   /** Text is fixed when it is scheduled, so it must not contain dates relative to today. */
   dateFormatter: DateFormatter;
+  /** When the most recent digest was delivered. */
+  lastDigestAt?: Instant;
 }

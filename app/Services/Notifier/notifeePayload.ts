@@ -2,12 +2,18 @@ import {
   AndroidImportance,
   AndroidStyle,
   type AndroidChannel,
+  type EventDetail,
   type IOSNotificationCategory,
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import type { LocalNotification, NotificationKind } from '@Domain/Notifications/localNotification';
+
+import type { NotificationPress } from './Notifier';
+
+/** Notifee opens the app for this id. A button's id is its index. */
+const TAP_ACTION_ID = 'default';
 
 const ALERT = { importance: AndroidImportance.HIGH, sound: 'default' };
 
@@ -53,7 +59,9 @@ export function toNotifeeNotification(notification: LocalNotification, now: numb
     ios: { sound: 'default', threadId: kind, categoryId: toIosCategory(notification).id },
     android: {
       channelId: kind,
-      pressAction: { id: 'default' },
+      smallIcon: 'notification_icon',
+      showTimestamp: true,
+      pressAction: { id: TAP_ACTION_ID },
       actions: actions.map(({ label }, index) => ({
         title: escapeText(label),
         pressAction: { id: `${index}` },
@@ -61,6 +69,7 @@ export function toNotifeeNotification(notification: LocalNotification, now: numb
       ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
       ...(countdownEndsAt !== undefined && {
         ongoing: true,
+        onlyAlertOnce: true,
         autoCancel: false,
         showChronometer: true,
         chronometerDirection: 'down',
@@ -71,6 +80,21 @@ export function toNotifeeNotification(notification: LocalNotification, now: numb
   };
 }
 
-export function fromNotifeeNotification({ data }: Notification): LocalNotification | undefined {
-  return typeof data?.json === 'string' ? (JSON.parse(data.json) as LocalNotification) : undefined;
+/** Returns `undefined` for a notification that the system created, such as a group summary. */
+export function fromNotifeeNotification(
+  notification: Notification | undefined,
+): LocalNotification | undefined {
+  const json = notification?.data?.json;
+  return typeof json === 'string' ? (JSON.parse(json) as LocalNotification) : undefined;
+}
+
+export function fromNotifeePress(detail: EventDetail): NotificationPress | undefined {
+  const notification = fromNotifeeNotification(detail.notification);
+  const actionId = detail.pressAction?.id ?? TAP_ACTION_ID;
+  return (
+    notification && {
+      notification,
+      actionIndex: actionId === TAP_ACTION_ID ? undefined : Number(actionId),
+    }
+  );
 }
