@@ -1,0 +1,70 @@
+import { useRef, useState, type ReactNode } from 'react';
+
+import { EmptyState } from '@Components/Feedback/EmptyState';
+import { SheetHeader } from '@Components/Overlays/SheetHeader';
+import { SearchableList } from '@Components/Pickers/SearchableList';
+import { useSheet } from '@Contexts/SheetContext';
+import { listFittingProposals, type Proposal } from '@Domain/Planning/proposal';
+import { createTimeSlotPatch } from '@Domain/Tasks/timeSlot';
+import { quoteTitle } from '@Domain/Text/quoteTitle';
+import { formatDuration } from '@Domain/Time/formatDuration';
+import { toLocalDate } from '@Domain/Time/instant';
+import { getDurationMin, type Interval } from '@Domain/Time/interval';
+import { useTaskActions } from '@Hooks/useTaskActions';
+import { useDateFormatter } from '@Hooks/useTime';
+
+import { FREE_TIME_DRAWING } from './drawings';
+import { FittingTaskRow } from './FittingTaskRow';
+import { usePlanningInputs } from './usePlanningInputs';
+
+/** Offers the tasks that fit the free `interval`, and schedules the chosen one at its start. */
+export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNode {
+  const { closeSheet } = useSheet();
+  const { updateTask } = useTaskActions();
+  const { formatRelativeDate, formatTime, formatTimeRange } = useDateFormatter();
+  const date = toLocalDate(interval.start);
+  const { candidates, constraints } = usePlanningInputs(date);
+  // The rows are fixed at opening, so that they do not shift while the sheet closes.
+  const [proposals] = useState(() => listFittingProposals(candidates, interval, constraints));
+  const isIntervalFilled = useRef(false);
+
+  function scheduleProposal({ task, ...timeSlot }: Proposal): void {
+    if (isIntervalFilled.current) return;
+    const undoMessage = `Scheduled ${quoteTitle(task.title)} at ${formatTime(timeSlot.start)}`;
+    if (!updateTask(task.id, createTimeSlotPatch(task, timeSlot, 'user'), undoMessage)) return;
+    isIntervalFilled.current = true;
+    closeSheet();
+  }
+
+  return (
+    <>
+      <SheetHeader
+        title={`${formatDuration(getDurationMin(interval))} free`}
+        subtitle={`${formatRelativeDate(date)} ${formatTimeRange(interval)}`}
+      />
+      {proposals.length === 0 ? (
+        <EmptyState
+          drawing={FREE_TIME_DRAWING}
+          title="Nothing fits here"
+          message={
+            candidates.length === 0
+              ? 'No next action is waiting for a time. Capture a task or clarify your Inbox.'
+              : 'Your next actions need a longer gap or other hours. Try another time.'
+          }
+        />
+      ) : (
+        <SearchableList
+          items={proposals}
+          getLabel={(proposal) => proposal.task.title}
+          renderItem={(proposal) => (
+            <FittingTaskRow
+              key={proposal.task.id}
+              proposal={proposal}
+              onPress={() => scheduleProposal(proposal)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { openApp, pressControl, test, typeText } from '../previewTest';
+import { saveScreenshots } from './saveScreenshots';
+
+test('plan your day', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, /free, \d+ tasks fit$/);
+  await saveScreenshots(page, 'plan-gap');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Plan your day');
+  await pressControl(page, /^Submit expenses/);
+  await saveScreenshots(page, 'plan');
+  await page.getByText(/^Needs 6 h/).scrollIntoViewIfNeeded();
+  await saveScreenshots(page, 'plan-no-room');
+  await pressControl(page, 'Planning settings');
+  await saveScreenshots(page, 'plan-settings');
+  await pressControl(page, 'Close');
+  await pressControl(page, /^Confirm/);
+  await saveScreenshots(page, 'plan-success');
+});
+
+test('replan and deadlines', async ({ page }) => {
+  await openApp(page, { scenario: 'large' });
+  await saveScreenshots(page, 'plan-alerts');
+  await pressControl(page, /Show$/);
+  await saveScreenshots(page, 'plan-deadlines');
+  await pressControl(page, 'Back');
+  await pressControl(page, /Replan$/);
+  await saveScreenshots(page, 'plan-replan');
+});
+
+test('evening without calendar access', async ({ page }) => {
+  await openApp(page, { now: '2027-03-10T21:30', calendarPermission: 'denied' });
+  await pressControl(page, /Replan$/);
+  await saveScreenshots(page, 'plan-day-ended');
+  await pressControl(page, 'Plan tomorrow');
+  await saveScreenshots(page, 'plan-calendar-denied');
+});
+
+test('free tier', async ({ page }) => {
+  await openApp(page, { entitlement: 'none' });
+  await saveScreenshots(page, 'plan-free-tier');
+});
+
+test('perspectives', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'Browse');
+  await pressControl(page, 'New perspective');
+  await typeText(page, 'Name', 'At my desk');
+  await pressControl(page, 'Context, Any');
+  await pressControl(page, '@calls');
+  await pressControl(page, '@computer');
+  await saveScreenshots(page, 'perspective-contexts');
+  await pressControl(page, 'Done');
+  await pressControl(page, 'Takes at most: 30 min');
+  await saveScreenshots(page, 'perspective-editor');
+  await pressControl(page, 'Save perspective');
+  await saveScreenshots(page, 'perspective-browse');
+  await pressControl(page, /^At my desk/);
+  await saveScreenshots(page, 'perspective');
+  await pressControl(page, 'Edit perspective');
+  await pressControl(page, 'Flagged only');
+  await pressControl(page, 'Save perspective');
+  await saveScreenshots(page, 'perspective-empty');
+});
