@@ -7,6 +7,12 @@ export interface DevHost {
   options: DevOptions;
   services: Pick<
     Services,
-    'databaseFile' | 'keyValueStore' | 'haptics' | 'system' | 'StyledTextInput' | 'TimePicker'
+    | 'databaseFile'
+    | 'keyValueStore'
+    | 'files'
+    | 'haptics'
+    | 'system'
+    | 'StyledTextInput'
+    | 'TimePicker'
   >;
 }

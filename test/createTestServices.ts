@@ -10,6 +10,7 @@ import type { Settings } from '@Domain/Settings/settings';
 import type { LocalePreferences } from '@Domain/Time/dateFormatter';
 import { createStoreRuntime } from '@Store/storeRuntime';
 
+import { FakeFiles } from './FakeFiles';
 import { FakeSystem } from './FakeSystem';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 
@@ -42,6 +43,7 @@ export async function createTestServices({
     databaseFile: { openConnection: () => database, shareFile: async () => undefined },
     keyValueStore,
     haptics: { ...silentHaptics },
+    files: new FakeFiles(),
     system: new FakeSystem(),
     // `startApp` replaces the views.
     StyledTextInput: () => null,
@@ -53,6 +55,8 @@ export async function createTestServices({
   const runtime = createStoreRuntime(services);
   seedRecords(runtime, records);
   runtime.settingsStore.updateState(settings);
+  if (options.scenario !== 'first-launch')
+    runtime.onboardingStore.updateState({ step: 'complete' });
   return services;
 }
 

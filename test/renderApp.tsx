@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { createAppRuntime, type AppRuntime } from '@Background/appRuntime';
+import { handleNotificationPresses } from '@Background/Notifications/handleNotificationPresses';
 import { queryRecords } from '@Database/recordQueries';
 import type { RecordType } from '@Domain/Records/recordTypes';
 import { DeviceStyledTextInput } from '@Services/StyledTextInput/DeviceStyledTextInput';
@@ -23,6 +24,7 @@ export async function startApp(services: TestServices) {
     StyledTextInput: DeviceStyledTextInput,
     TimePicker: TextTimePicker,
   });
+  handleNotificationPresses(services.notifier, () => runtime);
   render(<App runtime={runtime} />);
   await advanceTime(0);
   return {

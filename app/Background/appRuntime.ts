@@ -2,9 +2,14 @@ import type { Services } from '@Services/Services';
 import { createStoreRuntime, type StoreRuntime } from '@Store/storeRuntime';
 
 import type { BackgroundTask } from './backgroundTask';
+import { watchNotifications } from './Notifications/watchNotifications';
+import { watchEntitlement } from './Subscription/watchEntitlement';
+import { watchTrialRecords } from './Subscription/watchTrialRecords';
+import { startSyncEngine, type SyncEngine } from './Sync/startSyncEngine';
 import { watchSystem } from './watchSystem';
 
 export interface AppRuntime extends StoreRuntime {
+  syncEngine: SyncEngine;
   /** A headless handler awaits this before it returns, since the process can end afterwards. */
   flushBackgroundTasks(): Promise<void>;
   stopBackgroundTasks(): void;
@@ -12,9 +17,18 @@ export interface AppRuntime extends StoreRuntime {
 
 export function createAppRuntime(services: Services): AppRuntime {
   const storeRuntime = createStoreRuntime(services);
-  const backgroundTasks: BackgroundTask[] = [watchSystem(storeRuntime)];
+  // Starts before any task that commits, because it replaces a `deviceId` that a backup copied.
+  const syncEngine = startSyncEngine(storeRuntime);
+  const backgroundTasks: BackgroundTask[] = [
+    syncEngine,
+    watchSystem(storeRuntime),
+    watchEntitlement(storeRuntime),
+    watchTrialRecords(storeRuntime),
+    watchNotifications(storeRuntime),
+  ];
   return {
     ...storeRuntime,
+    syncEngine,
     async flushBackgroundTasks() {
       await Promise.all(backgroundTasks.map((task) => task.flush?.()));
     },

@@ -17,6 +17,7 @@ export const CATEGORIES = {
   project: { label: 'Project', icon: 'folder', color: 'classEntry' },
   area: { label: 'Area', icon: 'layers', color: 'event' },
   context: { label: 'Context', icon: 'at', color: 'routine' },
+  review: { label: 'Review', icon: 'checkmark-done', color: 'classEntry' },
   inbox: { label: 'Inbox', icon: 'file-tray', color: 'event' },
   next: { label: 'Next action', icon: 'flash', color: 'accentText' },
   waiting: { label: 'Waiting For', icon: 'hourglass', color: 'focus' },

@@ -7,6 +7,8 @@ export interface ScreenLayout {
   hasCaptureButton: boolean;
 }
 
+export const TOP_LEVEL_LAYOUT: ScreenLayout = { isTopLevel: true, hasCaptureButton: true };
+
 export const ScreenLayoutContext = createContext<ScreenLayout>({
   isTopLevel: false,
   hasCaptureButton: false,

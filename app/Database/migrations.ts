@@ -17,25 +17,28 @@ const MIGRATIONS: readonly string[] = [
     search_text TEXT NOT NULL,
     data TEXT NOT NULL
   );
-  CREATE INDEX task_by_status ON task (is_deleted, status, closed_at, search_text);
+  CREATE INDEX task_by_status ON task (is_deleted, status, closed_at, project_id, search_text);
   CREATE INDEX task_by_project ON task (is_deleted, status, project_id);
 
   CREATE TABLE routine_log (
     ${RECORD_COLUMNS},
     routine_id TEXT NOT NULL,
     date TEXT NOT NULL,
+    value REAL NOT NULL,
+    is_skipped INTEGER NOT NULL,
     data TEXT NOT NULL
   );
-  CREATE INDEX routine_log_by_routine ON routine_log (is_deleted, routine_id, date);
+  CREATE INDEX routine_log_by_routine
+    ON routine_log (is_deleted, routine_id, date, value, is_skipped);
 
   CREATE TABLE focus_session (
     ${RECORD_COLUMNS},
-    task_id TEXT,
+    task_ids TEXT NOT NULL,
     started_at INTEGER NOT NULL,
+    ended_at INTEGER,
     data TEXT NOT NULL
   );
-  CREATE INDEX focus_session_by_start ON focus_session (is_deleted, started_at);
-  CREATE INDEX focus_session_by_task ON focus_session (is_deleted, task_id);
+  CREATE INDEX focus_session_by_end ON focus_session (is_deleted, ended_at, started_at, task_ids);
 
   CREATE TABLE project (${RECORD_COLUMNS}, data TEXT NOT NULL);
   CREATE TABLE area (${RECORD_COLUMNS}, data TEXT NOT NULL);
@@ -46,6 +49,25 @@ const MIGRATIONS: readonly string[] = [
   CREATE TABLE perspective (${RECORD_COLUMNS}, data TEXT NOT NULL);
   CREATE TABLE review_run (${RECORD_COLUMNS}, data TEXT NOT NULL);
   CREATE TABLE trial (${RECORD_COLUMNS}, data TEXT NOT NULL);
+
+  CREATE TABLE applied_command (id TEXT PRIMARY KEY NOT NULL, applied_at INTEGER NOT NULL);
+
+  CREATE TABLE sync_upload (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    batch_name TEXT NOT NULL,
+    size INTEGER NOT NULL,
+    PRIMARY KEY (type, id)
+  );
+  CREATE INDEX sync_upload_by_batch ON sync_upload (batch_name, size);
+
+  CREATE TABLE sync_conflict (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updated_at INTEGER NOT NULL,
+    data TEXT NOT NULL,
+    PRIMARY KEY (type, id, updated_at)
+  );
   `,
 ];
 

@@ -26,12 +26,19 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordByType[Typ
   },
   routineLog: {
     name: 'routine_log',
-    indexedColumns: { routine_id: (log) => log.routineId, date: (log) => log.date },
+    indexedColumns: {
+      routine_id: (log) => log.routineId,
+      date: (log) => log.date,
+      value: (log) => log.value,
+      is_skipped: (log) => Number(log.isSkipped === true),
+    },
   },
   focusSession: {
     name: 'focus_session',
     indexedColumns: {
-      task_id: (session) => session.taskId ?? null,
+      task_ids: ({ taskId, workIntervals }) =>
+        JSON.stringify([...new Set([taskId, ...workIntervals.map((interval) => interval.taskId)])]),
+      ended_at: (session) => (session.isClosed ? session.checkpointAt : null),
       started_at: (session) => session.startedAt,
     },
   },

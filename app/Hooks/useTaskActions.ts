@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
+import type { OpenRecords } from '@Domain/Records/openRecords';
 import type { RecordChange } from '@Domain/Records/recordTypes';
 import type { Task, TaskPatch } from '@Domain/Tasks/task';
 import {
@@ -17,7 +18,7 @@ import { getTask } from '@Store/getTask';
 
 import { useCommand } from './useCommand';
 
-export type TaskCommand = (task: Task, now: Instant) => RecordChange[];
+export type TaskCommand = (task: Task, now: Instant, records: OpenRecords) => RecordChange[];
 
 /** Each action applies to the task's current version, and returns `undefined` if saving failed. */
 export interface TaskActions {
@@ -38,9 +39,9 @@ export function useTaskActions(): TaskActions {
   const executeCommand = useCommand();
   return useMemo(() => {
     const executeTaskCommand: TaskActions['executeTaskCommand'] = (taskId, command, undoMessage) =>
-      executeCommand((_records, { now }) => {
+      executeCommand((records, { now }) => {
         const task = getTask(runtime, taskId);
-        return task ? command(task, now) : [];
+        return task ? command(task, now, records) : [];
       }, undoMessage);
     return {
       executeTaskCommand,

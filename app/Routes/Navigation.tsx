@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { SheetProvider } from '@Components/Overlays/SheetProvider';
 import { useTheme } from '@Contexts/ThemeContext';
+import { PaywallProvider } from '@Screens/Paywall/PaywallProvider';
 
 import { RootStack } from './RootStack';
 
@@ -18,9 +19,11 @@ export function Navigation(): ReactNode {
   );
   return (
     <NavigationContainer theme={navigationTheme}>
-      <SheetProvider>
-        <RootStack />
-      </SheetProvider>
+      <PaywallProvider>
+        <SheetProvider>
+          <RootStack />
+        </SheetProvider>
+      </PaywallProvider>
     </NavigationContainer>
   );
 }

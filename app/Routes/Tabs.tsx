@@ -1,25 +1,31 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { ScreenLayoutContext, type ScreenLayout } from '@Contexts/ScreenLayoutContext';
+import { ScreenLayoutContext, TOP_LEVEL_LAYOUT } from '@Contexts/ScreenLayoutContext';
+import { BrowseScreen } from '@Screens/Browse/BrowseScreen';
 import { InboxScreen } from '@Screens/Inbox/InboxScreen';
+import { NextScreen } from '@Screens/Next/NextScreen';
 import { TodayScreen } from '@Screens/Today/TodayScreen';
 import type { TabParamList } from '@Types/navigation';
 
 import { CurvedTabBar } from './Components/CurvedTabBar';
+import { useNavigationRequests } from './useNavigationRequests';
 
 const Tab = createBottomTabNavigator<TabParamList>();
-const TAB_SCREEN_LAYOUT: ScreenLayout = { isTopLevel: true, hasCaptureButton: true };
 
 export function Tabs(): ReactNode {
+  // The tabs mount after onboarding and stay at the bottom of the stack.
+  useNavigationRequests();
   return (
-    <ScreenLayoutContext value={TAB_SCREEN_LAYOUT}>
+    <ScreenLayoutContext value={TOP_LEVEL_LAYOUT}>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <CurvedTabBar {...props} />}
       >
         <Tab.Screen name="Today" component={TodayScreen} />
         <Tab.Screen name="Inbox" component={InboxScreen} />
+        <Tab.Screen name="Next" component={NextScreen} />
+        <Tab.Screen name="Browse" component={BrowseScreen} />
       </Tab.Navigator>
     </ScreenLayoutContext>
   );

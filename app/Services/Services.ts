@@ -1,9 +1,15 @@
+import type { Billing } from './Billing/Billing';
 import type { Clock } from './Clock/Clock';
 import type { DeviceCalendar } from './DeviceCalendar/DeviceCalendar';
+import type { DeviceReminders } from './DeviceReminders/DeviceReminders';
+import type { Files } from './Files/Files';
 import type { Haptics } from './Haptics/Haptics';
 import type { KeyValueStore } from './KeyValueStore/KeyValueStore';
+import type { Network } from './Network/Network';
+import type { Notifier } from './Notifier/Notifier';
 import type { DatabaseFile } from './SqlDatabase/SqlDatabase';
 import type { StyledTextInput } from './StyledTextInput/StyledTextInput';
+import type { SyncTransport } from './SyncTransport/SyncTransport';
 import type { System } from './System/System';
 import type { TimePicker } from './TimePicker/TimePicker';
 
@@ -12,8 +18,14 @@ export interface Services {
   databaseFile: DatabaseFile;
   keyValueStore: KeyValueStore;
   clock: Clock;
+  billing: Billing;
+  notifier: Notifier;
   deviceCalendar: DeviceCalendar;
+  deviceReminders: DeviceReminders;
+  files: Files;
   haptics: Haptics;
+  network: Network;
+  syncTransport: SyncTransport;
   system: System;
   StyledTextInput: StyledTextInput;
   TimePicker: TimePicker;

@@ -4,13 +4,24 @@ import { z } from 'zod';
 
 import { migrateDatabase } from '@Database/migrations';
 import { captureDraftSchema, type CaptureDraft } from '@Domain/Capture/captureDraft';
+import {
+  notificationStateSchema,
+  type NotificationState,
+} from '@Domain/Notifications/notificationState';
+import { onboardingStateSchema, type OnboardingState } from '@Domain/Onboarding/onboardingState';
 import { settingsSchema, type Settings } from '@Domain/Settings/settings';
 import type { Services } from '@Services/Services';
 import type { SqlDatabase } from '@Services/SqlDatabase/SqlDatabase';
 
 import type { AppEvents } from './appEvents';
+import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import {
+  createNavigationRequestStore,
+  type NavigationRequestStore,
+} from './navigationRequestStore';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
 import { loadRecordStore, type RecordStore } from './recordStore';
+import { createRoutineSummaryCache, type RoutineSummaryCache } from './routineSummaryCache';
 import { createSyncQueue, type SyncQueue } from './syncQueue';
 import { createTimeStore, type TimeStore } from './timeStore';
 
@@ -23,10 +34,15 @@ export interface StoreRuntime {
   events: AppEvents;
   syncQueue: SyncQueue;
   recordStore: RecordStore;
+  routineSummaryCache: RoutineSummaryCache;
   timeStore: TimeStore;
+  entitlementStore: EntitlementStore;
   deviceStore: PersistedStore<z.infer<typeof deviceStateSchema>>;
   settingsStore: PersistedStore<Settings>;
+  notificationStore: PersistedStore<NotificationState>;
   captureDraftStore: PersistedStore<CaptureDraft>;
+  onboardingStore: PersistedStore<OnboardingState>;
+  navigationRequestStore: NavigationRequestStore;
 }
 
 /** Throws if the database cannot be opened or migrated, and never resets it. */
@@ -35,18 +51,28 @@ export function createStoreRuntime(services: Services): StoreRuntime {
   const database = services.databaseFile.openConnection();
   migrateDatabase(database);
 
+  const events: AppEvents = new EventEmitter();
   const deviceStore = createPersistedStore(keyValueStore, 'device', deviceStateSchema);
   if (deviceStore.getState().deviceId === '') deviceStore.updateState({ deviceId: uuid.v4() });
 
   return {
     services,
     database,
-    events: new EventEmitter(),
+    events,
     syncQueue: createSyncQueue(keyValueStore),
     recordStore: loadRecordStore(database),
+    routineSummaryCache: createRoutineSummaryCache(database, events),
     timeStore: createTimeStore(services),
+    entitlementStore: createEntitlementStore(services.billing),
     deviceStore,
+    notificationStore: createPersistedStore(
+      keyValueStore,
+      'notifications',
+      notificationStateSchema,
+    ),
     settingsStore: createPersistedStore(keyValueStore, 'settings', settingsSchema),
     captureDraftStore: createPersistedStore(keyValueStore, 'captureDraft', captureDraftSchema),
+    onboardingStore: createPersistedStore(keyValueStore, 'onboarding', onboardingStateSchema),
+    navigationRequestStore: createNavigationRequestStore(events),
   };
 }

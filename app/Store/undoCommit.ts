@@ -22,7 +22,10 @@ function invertChange<Type extends RecordType>(
 export function undoCommit(runtime: StoreRuntime, commit: Commit): void {
   const hasChangedSince = commit.changes.some(({ type, record }) => {
     const storedRecord = readStoredVersions(runtime.database, type, [record.id]).get(record.id);
-    return storedRecord?.updatedAt !== record.updatedAt;
+    return (
+      storedRecord?.updatedAt !== record.updatedAt ||
+      storedRecord.updatedByDeviceId !== record.updatedByDeviceId
+    );
   });
   if (hasChangedSince) throw new UserFacingError('It has been changed again since then.');
   const now = runtime.services.clock.getNow();

@@ -5,6 +5,7 @@ import type { System } from '@Services/System/System';
 
 import type { DevHost } from '../DevHost';
 import { devOptionsSchema } from '../devOptions';
+import { browserFiles } from './browserFiles';
 import { BrowserStyledTextInput } from './BrowserStyledTextInput';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
@@ -38,6 +39,7 @@ export async function createHost(): Promise<DevHost> {
     services: {
       databaseFile: await loadBrowserDatabaseFile(options.scenario),
       keyValueStore: createBrowserKeyValueStore(options.scenario),
+      files: browserFiles,
       haptics: silentHaptics,
       system: browserSystem,
       StyledTextInput: BrowserStyledTextInput,

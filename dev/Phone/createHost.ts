@@ -35,10 +35,10 @@ export async function createHost(): Promise<DevHost> {
     })),
   );
 
-  const { databaseFile, keyValueStore, haptics, system, StyledTextInput, TimePicker } =
+  const { files, databaseFile, keyValueStore, haptics, system, StyledTextInput, TimePicker } =
     createDeviceServices(`dev-${options.scenario}`);
   return {
     options,
-    services: { databaseFile, keyValueStore, haptics, system, StyledTextInput, TimePicker },
+    services: { files, databaseFile, keyValueStore, haptics, system, StyledTextInput, TimePicker },
   };
 }

@@ -99,6 +99,18 @@ function createNextActions(today: LocalDate): Task[] {
     { title: 'Buy paint samples', projectId: 'upkeep', contextIds: ['errands'], estimateMin: 30 },
     { title: 'Repaint the hallway', projectId: 'upkeep', contextIds: ['home'], estimateMin: 360 },
     { title: 'Water the plants', estimateMin: 5 },
+    {
+      title: 'Put the bins out',
+      contextIds: ['home'],
+      due: addDays(today, 1),
+      deferUntil: addDays(today, 1),
+      recurrence: {
+        frequency: 'weekly',
+        interval: 1,
+        basis: 'schedule',
+        anchorDate: addDays(today, 1),
+      },
+    },
     { title: 'Swap the winter tyres', contextIds: ['errands'], deferUntil: addDays(today, 12) },
   ];
   return actions.map((fields) => createTask({ ...fields, status: 'next' }));
@@ -146,6 +158,7 @@ function createOtherTasks(today: LocalDate): Task[] {
       notes: 'Warm white, matt, 5 litres.',
       status: 'reference',
     }),
+    createTask({ title: 'Bike tyre size', notes: '700 x 32c, Presta valve.', status: 'reference' }),
     createTask({ title: 'Old gym offer', status: 'trashed' }),
     ...completedTasks,
   ];

@@ -6,11 +6,32 @@ import { createStoreRuntime } from '@Store/storeRuntime';
 import type { DevOptions } from '../devOptions';
 import { createLargeTaskRecords } from './largeDataset';
 import { seedRecords, type SeedRecords } from './recordFactories';
+import { createSampleClassRecords } from './sampleClasses';
+import { seedSampleConflict } from './sampleConflicts';
+import { createSamplePerspectives } from './samplePerspectives';
+import { createSampleReviewRecords } from './sampleReview';
+import {
+  createLargeRoutineRecords,
+  createSampleRoutineRecords,
+  seedSampleFocusSessions,
+} from './sampleRoutines';
 import { createSampleTaskRecords } from './sampleTasks';
 
 function createScenarioRecords(scenario: DevOptions['scenario'], today: LocalDate): SeedRecords {
-  if (scenario === 'sample') return createSampleTaskRecords(today);
-  if (scenario === 'large') return createLargeTaskRecords(10_000, today);
+  if (scenario === 'sample') {
+    return {
+      ...createSampleTaskRecords(today),
+      ...createSampleRoutineRecords(today),
+      ...createSampleClassRecords(today),
+      perspective: createSamplePerspectives(),
+    };
+  }
+  if (scenario === 'large') {
+    return {
+      ...createLargeTaskRecords(10_000, today),
+      ...createLargeRoutineRecords(25, 365, today),
+    };
+  }
   return {};
 }
 
@@ -19,5 +40,10 @@ export function seedScenarioOnce(scenario: DevOptions['scenario'], services: Ser
   if (services.databaseFile.openConnection().queryRows('SELECT name FROM sqlite_master').length > 0)
     return;
   const runtime = createStoreRuntime(services);
+  if (scenario === 'sample')
+    seedRecords(runtime, createSampleReviewRecords(toLocalDate(services.clock.getNow())));
+  if (scenario === 'sample') seedSampleConflict(runtime);
+  if (scenario !== 'first-launch') runtime.onboardingStore.updateState({ step: 'complete' });
   seedRecords(runtime, createScenarioRecords(scenario, toLocalDate(services.clock.getNow())));
+  if (scenario === 'sample') seedSampleFocusSessions(runtime);
 }

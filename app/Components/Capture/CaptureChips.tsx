@@ -5,6 +5,7 @@ import { createCaptureChips, TOKEN_COLORS } from '@Domain/Capture/captureChips';
 import type { CaptureDraft } from '@Domain/Capture/captureDraft';
 import { findToken, type TextRange } from '@Domain/Capture/captureToken';
 import type { ParsedCapture } from '@Domain/Capture/parseCapture';
+import { FREE_ACTIVE_PROJECT_LIMIT } from '@Domain/Subscription/projectLimit';
 import { useSettings, useSettingsUpdater } from '@Hooks/useSettings';
 import { useDateFormatter, useLocalePreferences, useToday } from '@Hooks/useTime';
 
@@ -49,6 +50,14 @@ export function CaptureChips({ capture, draft, onChangeDraft }: CaptureChipsProp
 
   return (
     <>
+      {capture.hasRejectedProject && (
+        <Chip
+          role="status"
+          label={`No new project: the free plan has ${FREE_ACTIVE_PROJECT_LIMIT}`}
+          icon="lock-closed"
+          tint="warning"
+        />
+      )}
       <DateOrderChips capture={capture} />
       {createCaptureChips(capture, today, formatter).map(
         ({ label, icon, color, ranges }, index) => (

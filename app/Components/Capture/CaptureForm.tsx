@@ -30,7 +30,11 @@ export function CaptureForm({ undoMessage, onCaptured }: CaptureFormProps): Reac
   // Measured from the end of the text, the cursor position stays valid while the user types.
   const [cursorOffsetFromEnd, setCursorOffsetFromEnd] = useState(0);
   const { capture, suggestions } = useParsedCapture(draft, draft.text.length - cursorOffsetFromEnd);
-  const hasChips = suggestions.length > 0 || capture.tokens.length > 0 || draft.pickedDue !== null;
+  const hasChips =
+    suggestions.length > 0 ||
+    capture.tokens.length > 0 ||
+    capture.hasRejectedProject ||
+    draft.pickedDue !== null;
 
   function replaceText(text: string): void {
     changeDraft(setDraftText(draft, text));

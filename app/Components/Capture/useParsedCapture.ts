@@ -5,6 +5,8 @@ import { parseCapture, type ParsedCapture } from '@Domain/Capture/parseCapture';
 import { suggestNames, type NameSuggestion } from '@Domain/Capture/suggestNames';
 import { listContextNameOptions } from '@Domain/Contexts/contextIndex';
 import { selectOpenProjects } from '@Domain/Projects/selectOpenProjects';
+import { countRemainingProjectSlots } from '@Domain/Subscription/projectLimit';
+import { useIsPro } from '@Hooks/useIsPro';
 import { useRecords } from '@Hooks/useRecords';
 import { useSettings } from '@Hooks/useSettings';
 import { useCurrentMinute } from '@Hooks/useTime';
@@ -14,6 +16,7 @@ export function useParsedCapture(
   cursorIndex: number,
 ): { capture: ParsedCapture; suggestions: NameSuggestion[] } {
   const now = useCurrentMinute();
+  const isPro = useIsPro();
   const { dateOrder = 'dayFirst', defaultEstimateMin } = useSettings();
   const projects = useRecords((records) => records.projects);
   const contexts = useRecords((records) => records.contexts);
@@ -27,6 +30,7 @@ export function useParsedCapture(
       dateOrder,
       projectTitles,
       defaultEstimateMin,
+      isProjectLimitReached: countRemainingProjectSlots(projects, isPro) === 0,
       ignoredRanges,
     }),
     suggestions: suggestNames(text, cursorIndex, {

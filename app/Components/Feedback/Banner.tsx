@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
 import { Icon } from '@Components/Base/Icon';
+import { IconButton } from '@Components/Base/IconButton';
 import { TextButton, type LabeledAction } from '@Components/Base/TextButton';
 import type { IconName } from '@Constants/icons';
 import { SPACING, type ColorToken } from '@Constants/theme';
@@ -14,6 +15,8 @@ interface BannerProps {
   title: string;
   message?: string;
   action?: LabeledAction;
+  /** Adds a close button, and moves `action` below the message. */
+  onDismiss?: () => void;
 }
 
 export function Banner({
@@ -22,6 +25,7 @@ export function Banner({
   title,
   message,
   action,
+  onDismiss,
 }: BannerProps): ReactNode {
   return (
     <Card tint={color} style={styles.banner}>
@@ -33,8 +37,22 @@ export function Banner({
             {message}
           </AppText>
         )}
+        {action && onDismiss && (
+          <TextButton {...action} color={color} style={styles.stackedAction} />
+        )}
       </View>
-      {action && <TextButton {...action} color={color} style={styles.action} />}
+      {onDismiss ? (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          color="textSecondary"
+          backgroundColor="none"
+          style={styles.closeButton}
+          onPress={onDismiss}
+        />
+      ) : (
+        action && <TextButton {...action} color={color} style={styles.action} />
+      )}
     </Card>
   );
 }
@@ -49,4 +67,6 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1, paddingVertical: 6 },
   action: { maxWidth: '35%' },
+  stackedAction: { alignSelf: 'flex-start', alignItems: 'flex-start', marginVertical: -SPACING.sm },
+  closeButton: { alignSelf: 'flex-start', marginRight: -SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@Components/Base/AppText';
-import { TYPOGRAPHY } from '@Constants/theme';
+import { TYPOGRAPHY, type ColorToken } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 
@@ -9,6 +9,7 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 
 interface GrowingTextInputProps extends AppTextInputProps {
   value: string;
+  color?: ColorToken;
   errorMessage?: string;
 }
 
@@ -16,6 +17,7 @@ interface GrowingTextInputProps extends AppTextInputProps {
 export function GrowingTextInput({
   value,
   variant = 'body',
+  color = 'text',
   errorMessage,
   style,
   ...inputProps
@@ -26,7 +28,7 @@ export function GrowingTextInput({
     <>
       <StyledTextInput
         Input={AppTextInput}
-        segments={[{ text: value, color: colors.text }]}
+        segments={[{ text: value, color: colors[color] }]}
         multiline
         scrollEnabled={false}
         style={[TYPOGRAPHY[variant], style]}

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaptureButton } from '@Components/Capture/CaptureButton';
+import { FocusSessionBar } from '@Components/Focus/FocusSessionBar';
 import { BOTTOM_CONTROLS_HEIGHT, SPACING } from '@Constants/theme';
 import { ContentInsetsContext, ScreenLayoutContext } from '@Contexts/ScreenLayoutContext';
 import { createStyles } from '@Hooks/createStyles';
@@ -18,6 +19,8 @@ interface ScreenProps extends ScreenHeaderProps {
    * `footer` and to `floating` without. Use `header` if the content has controls at the bottom.
    */
   captureButton?: 'floating' | 'header' | 'none';
+  /** Omits the bar that returns to an active focus session. */
+  hidesFocusBar?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +28,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   footer,
   captureButton = footer ? 'header' : 'floating',
+  hidesFocusBar,
   actions,
   children,
   ...headerProps
@@ -44,6 +48,7 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
+      {!hidesFocusBar && <FocusSessionBar />}
       <ScreenHeader
         {...headerProps}
         actions={

@@ -2,7 +2,10 @@ import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
+import { Icon } from '@Components/Base/Icon';
 import { IconButton } from '@Components/Base/IconButton';
+import type { LabeledAction } from '@Components/Base/TextButton';
+import { Touchable } from '@Components/Base/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
 import { ScreenLayoutContext } from '@Contexts/ScreenLayoutContext';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
@@ -15,6 +18,8 @@ const DISMISS_BUTTONS = {
 
 export interface ScreenHeaderProps {
   title: string;
+  /** Makes the title a button. */
+  titleAction?: LabeledAction;
   subtitle?: string;
   /** `IconButton`s. With the Capture button, at most two fit beside a centered title. */
   actions?: ReactNode;
@@ -25,6 +30,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  titleAction,
   subtitle,
   actions,
   dismissButton = 'back',
@@ -32,6 +38,17 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const navigation = useAppNavigation();
   const { isTopLevel } = useContext(ScreenLayoutContext);
+  const heading = (
+    <AppText
+      role="heading"
+      variant={isTopLevel ? 'largeTitle' : 'heading'}
+      numberOfLines={2}
+      isCentered={!isTopLevel}
+      style={styles.heading}
+    >
+      {title}
+    </AppText>
+  );
   return (
     <View style={styles.header}>
       {!isTopLevel && (
@@ -43,14 +60,18 @@ export function ScreenHeader({
         </View>
       )}
       <View style={styles.labels}>
-        <AppText
-          role="heading"
-          variant={isTopLevel ? 'largeTitle' : 'heading'}
-          numberOfLines={2}
-          isCentered={!isTopLevel}
-        >
-          {title}
-        </AppText>
+        {titleAction ? (
+          <Touchable
+            aria-label={`${title}, ${titleAction.label}`}
+            style={[styles.titleButton, !isTopLevel && styles.centered]}
+            onPress={titleAction.onPress}
+          >
+            {heading}
+            <Icon name="chevron-down" size={15} color="textSecondary" />
+          </Touchable>
+        ) : (
+          heading
+        )}
         {subtitle !== undefined && (
           <AppText
             variant={isTopLevel ? 'callout' : 'caption'}
@@ -78,4 +99,7 @@ const styles = StyleSheet.create({
   labels: { flex: 1, paddingHorizontal: 2 },
   side: { minWidth: 2 * MIN_TOUCH_SIZE + SPACING.xs, flexDirection: 'row', gap: SPACING.xs },
   actions: { justifyContent: 'flex-end' },
+  heading: { flexShrink: 1 },
+  titleButton: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  centered: { justifyContent: 'center' },
 });

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { NewAreaSheet } from '@Components/Areas/NewAreaSheet';
 import { Button } from '@Components/Base/Button';
 import { CATEGORIES } from '@Constants/categories';
 import { useSheet } from '@Contexts/SheetContext';
-import { addArea, validateAreaTitle } from '@Domain/Areas/areaCommands';
-import { compareByOrder } from '@Domain/Records/order';
-import { useCommand } from '@Hooks/useCommand';
+import { selectAreas } from '@Domain/Areas/areaContents';
 import { useRecords } from '@Hooks/useRecords';
 
 import { OptionSheet } from './OptionSheet';
-import { TextPromptSheet } from './TextPromptSheet';
 
 interface AreaSheetProps {
   selectedAreaId?: string;
@@ -18,29 +16,11 @@ interface AreaSheetProps {
 
 export function AreaSheet({ selectedAreaId, onSelect }: AreaSheetProps): ReactNode {
   const { showSheet, closeSheet } = useSheet();
-  const executeCommand = useCommand();
   const areas = useRecords((records) => records.areas);
-
-  function createArea(title: string): boolean {
-    const commit = executeCommand((records, commandContext) =>
-      addArea(title, records, commandContext),
-    );
-    if (commit) onSelect(commit.changes[0]?.record.id);
-    return commit !== undefined;
-  }
 
   function promptForTitle(): void {
     closeSheet();
-    showSheet(
-      <TextPromptSheet
-        title="New area"
-        label="Name"
-        placeholder="Home, Work, Health…"
-        submitLabel="Add area"
-        validateText={(title) => validateAreaTitle(title, areas)}
-        onSubmit={createArea}
-      />,
-    );
+    showSheet(<NewAreaSheet onCreated={onSelect} />);
   }
 
   return (
@@ -49,9 +29,11 @@ export function AreaSheet({ selectedAreaId, onSelect }: AreaSheetProps): ReactNo
         title="Area"
         options={[
           { value: undefined, label: 'No area', icon: 'remove-circle-outline' },
-          ...[...areas.values()]
-            .sort(compareByOrder)
-            .map((area) => ({ ...CATEGORIES.area, value: area.id, label: area.title })),
+          ...selectAreas(areas).map((area) => ({
+            ...CATEGORIES.area,
+            value: area.id,
+            label: area.title,
+          })),
         ]}
         selectedValue={selectedAreaId}
         onSelect={onSelect}

@@ -11,19 +11,26 @@ import {
   getInitialTimeSlot,
   hasTimeSlot,
 } from '@Domain/Tasks/timeSlot';
+import type { LocalDate } from '@Domain/Time/localDate';
 import { useSettings } from '@Hooks/useSettings';
 import { useTaskActions } from '@Hooks/useTaskActions';
 import { useDateFormatter, useToday } from '@Hooks/useTime';
 
+interface TimeSlotSheetProps {
+  task: Task;
+  /** For a task without a slot. Defaults to its due date, or today. */
+  initialDate?: LocalDate;
+}
+
 /** Adds, changes or removes the time slot of `task`. */
-export function TimeSlotSheet({ task }: { task: Task }): ReactNode {
+export function TimeSlotSheet({ task, initialDate }: TimeSlotSheetProps): ReactNode {
   const { closeSheet } = useSheet();
   const { updateTask } = useTaskActions();
   const { defaultEstimateMin } = useSettings();
   const { formatDateTime } = useDateFormatter();
   const today = useToday();
   const [timeSlot, setTimeSlot] = useState(() =>
-    getInitialTimeSlot(task, today, defaultEstimateMin),
+    getInitialTimeSlot(task, today, defaultEstimateMin, initialDate),
   );
 
   function savePatch(patch: TaskPatch, undoMessage: string): void {

@@ -14,6 +14,8 @@ export interface ParseCaptureOptions {
   defaultEstimateMin: number;
   /** Ranges of removed chips. A token that overlaps one stays text. */
   ignoredRanges?: readonly TextRange[];
+  /** If set, the name of a project that does not exist stays text. */
+  isProjectLimitReached?: boolean;
 }
 
 export interface ParsedCapture extends CaptureSchedule {
@@ -22,6 +24,8 @@ export interface ParsedCapture extends CaptureSchedule {
   notes: string;
   contextNames: string[];
   projectTitle: string | null;
+  /** The text names a new project, which `isProjectLimitReached` prevents. */
+  hasRejectedProject: boolean;
   tokens: CaptureToken[];
 }
 
@@ -33,9 +37,12 @@ export function parseCapture(text: string, options: ParseCaptureOptions): Parsed
     { text: titleText, today: toLocalDate(now), dateOrder, projectTitles },
     ignoredRanges,
   );
-  const titleWithoutTokens = removeTokens(titleText, scannedTokens);
+  const allowedTokens = scannedTokens.filter(
+    (token) => !(options.isProjectLimitReached && token.kind === 'project' && token.isNew),
+  );
+  const titleWithoutTokens = removeTokens(titleText, allowedTokens);
   // Text that consists only of tokens is the title.
-  const tokens = titleWithoutTokens === '' ? [] : scannedTokens;
+  const tokens = titleWithoutTokens === '' ? [] : allowedTokens;
   const contextNames = tokens
     .filter((token) => token.kind === 'context')
     .map((token) => token.name);
@@ -44,6 +51,7 @@ export function parseCapture(text: string, options: ParseCaptureOptions): Parsed
     notes: text.slice(titleEnd).trim(),
     contextNames: [...new Set(contextNames)],
     projectTitle: findToken(tokens, 'project')?.title ?? null,
+    hasRejectedProject: allowedTokens.length < scannedTokens.length,
     tokens,
     ...resolveSchedule(titleText, tokens, now, defaultEstimateMin),
   };

@@ -19,13 +19,13 @@ export function isNewerVersion(record: SyncedRecord, otherRecord: SyncedRecord):
     : record.updatedAt > otherRecord.updatedAt;
 }
 
-function getBaseUpdatedAt(
+function getBaseVersion(
   storedRecord: SyncedRecord | undefined,
   deviceId: string,
-): Instant | undefined {
+): Pick<SyncedRecord, 'baseUpdatedAt' | 'baseDeviceId'> {
   return storedRecord?.updatedByDeviceId === deviceId
-    ? storedRecord.baseUpdatedAt
-    : storedRecord?.updatedAt;
+    ? { baseUpdatedAt: storedRecord.baseUpdatedAt, baseDeviceId: storedRecord.baseDeviceId }
+    : { baseUpdatedAt: storedRecord?.updatedAt, baseDeviceId: storedRecord?.updatedByDeviceId };
 }
 
 /** Returns the version of `record` to store, or `undefined` if `storedRecord` must be kept. */
@@ -38,7 +38,7 @@ export function resolveVersion<T extends SyncedRecord>(
     ...record,
     updatedAt,
     updatedByDeviceId: deviceId,
-    baseUpdatedAt: getBaseUpdatedAt(storedRecord, deviceId),
+    ...getBaseVersion(storedRecord, deviceId),
   });
 
   if (origin === 'local' && hasDerivedId) {

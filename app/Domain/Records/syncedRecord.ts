@@ -13,6 +13,8 @@ export const syncedRecordSchema = z.object({
   deletedAt: instantSchema.optional(),
   /** `updatedAt` of the latest version from another device that this version builds on. */
   baseUpdatedAt: instantSchema.optional(),
+  /** `updatedByDeviceId` of that version. Two devices can produce the same `updatedAt`. */
+  baseDeviceId: z.string().optional(),
 });
 
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;

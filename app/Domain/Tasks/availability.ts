@@ -21,7 +21,7 @@ export function isTaskDeferred(task: Task, date: LocalDate): boolean {
 
 /**
  * Returns the tasks that can be worked on at `date`, unsorted. In a sequential project, a first
- * action that is deferred or delegated blocks the later ones.
+ * action that is deferred or delegated blocks the later ones, unless it is a future repeat.
  */
 export function selectAvailableTasks({ tasks, projects }: TaskRecords, date: LocalDate): Task[] {
   const parallelActions: Task[] = [];
@@ -34,6 +34,7 @@ export function selectAvailableTasks({ tasks, projects }: TaskRecords, date: Loc
       parallelActions.push(task);
       continue;
     }
+    if (task.recurrence && isTaskDeferred(task, date)) continue;
     const firstAction = firstActionByProject.get(project);
     if (!firstAction || compareByOrder(task, firstAction) < 0)
       firstActionByProject.set(project, task);

@@ -49,13 +49,14 @@ export function createEstimatePatch(task: Task, estimateMin: number | undefined)
 }
 
 /**
- * Returns the slot that a time form starts with: the task's own, or `DEFAULT_START_TIME` on its
- * due date. A date in the past becomes `today`.
+ * Returns the slot that a time form starts with: the task's own, or `DEFAULT_START_TIME` on
+ * `defaultDate`. A date in the past becomes `today`.
  */
 export function getInitialTimeSlot(
   task: Task,
   today: LocalDate,
   defaultEstimateMin: number,
+  defaultDate: LocalDate = task.due ?? today,
 ): TimeSlot {
   const { date, time, durationMin } = hasTimeSlot(task)
     ? {
@@ -64,7 +65,7 @@ export function getInitialTimeSlot(
         durationMin: getDurationMin(task),
       }
     : {
-        date: task.due ?? today,
+        date: defaultDate,
         time: DEFAULT_START_TIME,
         durationMin: task.estimateMin ?? defaultEstimateMin,
       };

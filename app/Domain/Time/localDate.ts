@@ -23,6 +23,7 @@ export interface DateParts {
 }
 
 export const DAYS_PER_WEEK = 7;
+const UTC_DAY_MS = 86_400_000;
 
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -109,5 +110,9 @@ export function getMonthGridRange(date: LocalDate, firstWeekday: Weekday): DateR
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+  const startMs = toUtcMoment(startDate).valueOf();
+  // A range can span years, which is too many dates for one `addDays` call each.
+  return Array.from({ length: dayCount }, (_, index) =>
+    new Date(startMs + index * UTC_DAY_MS).toISOString().slice(0, 10),
+  );
 }

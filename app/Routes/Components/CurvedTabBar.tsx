@@ -15,6 +15,8 @@ import { TabButton } from './TabButton';
 const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: IconName }> = {
   Today: { selected: 'sunny', unselected: 'sunny-outline' },
   Inbox: { selected: 'file-tray', unselected: 'file-tray-outline' },
+  Next: { selected: 'flash', unselected: 'flash-outline' },
+  Browse: { selected: 'grid', unselected: 'grid-outline' },
 };
 
 const BAR_HEIGHT = 58;

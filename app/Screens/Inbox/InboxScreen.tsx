@@ -6,6 +6,7 @@ import { CaptureArrow } from '@Components/Feedback/CaptureArrow';
 import { INBOX_DRAWING } from '@Components/Feedback/drawings';
 import { EmptyState } from '@Components/Feedback/EmptyState';
 import { Screen } from '@Components/Layout/Screen';
+import { SearchButton } from '@Components/Search/SearchButton';
 import { TaskList } from '@Components/Tasks/TaskList';
 import { selectTasksByStatus } from '@Domain/Tasks/selectTasksByStatus';
 import { formatCount } from '@Domain/Text/formatCount';
@@ -23,6 +24,7 @@ export function InboxScreen(): ReactNode {
   return (
     <Screen
       title="Inbox"
+      actions={<SearchButton />}
       subtitle={
         isEmpty ? 'Nothing to clarify' : `${formatCount(inboxTasks.length, 'item')} to clarify`
       }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@Components/Base/IconButton';
+import { ChecklistEditor } from '@Components/Checklist/ChecklistEditor';
+import { TaskFocusRow } from '@Components/Focus/TaskFocusRow';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
 import { CATEGORIES } from '@Constants/categories';
@@ -46,6 +48,8 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<'TaskDetail'
       <ScreenScrollView key={task.id} gap={SPACING.md}>
         <ClosedTaskBanner task={task} />
         <TaskHeading task={task} />
+        <ChecklistEditor task={task} />
+        <TaskFocusRow task={task} />
         <ScheduleFields task={task} />
         <OrganizationFields task={task} />
         {task.status === 'waiting' && <WaitingFields task={task} />}

@@ -4,18 +4,26 @@ import { View } from 'react-native';
 
 import { Timeline } from '@Components/Agenda/Timeline';
 import { Chip } from '@Components/Base/Chip';
+import { IconButton } from '@Components/Base/IconButton';
 import { CalendarAccessBanner } from '@Components/Calendar/CalendarAccessBanner';
 import { DayStrip } from '@Components/Calendar/DayStrip';
 import { CALENDAR_DRAWING } from '@Components/Feedback/drawings';
 import { EmptyState } from '@Components/Feedback/EmptyState';
+import { FocusButton } from '@Components/Focus/FocusButton';
 import { Screen } from '@Components/Layout/Screen';
+import { TodayRoutinesSection } from '@Components/Routines/TodayRoutinesSection';
+import { NotificationAccessBanner } from '@Components/Notifications/NotificationAccessBanner';
+import { FreeIntervalRow } from '@Components/Planning/FreeIntervalRow';
+import { PlanningOverview } from '@Components/Planning/PlanningOverview';
+import { SearchButton } from '@Components/Search/SearchButton';
+import { TrialEndingBanner } from '@Components/Subscription/TrialEndingBanner';
 import { TaskList } from '@Components/Tasks/TaskList';
 import { listItemKinds } from '@Domain/Agenda/dayAgenda';
 import type { LocalDate } from '@Domain/Time/localDate';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useDateFormatter, useToday } from '@Hooks/useTime';
 import type { TabParamList } from '@Types/navigation';
 
-import { FreeIntervalRow } from './Components/FreeIntervalRow';
 import { NextStepCard } from './Components/NextStepCard';
 import { useDayOverview } from './hooks/useDayOverview';
 import { styles } from './styles';
@@ -24,6 +32,7 @@ export function TodayScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Today'>): ReactNode {
+  const appNavigation = useAppNavigation();
   const today = useToday();
   const date = route.params?.date ?? today;
   const { weekAgendas, agenda, calendarStatus, sections, shouldSuggestNextStep } =
@@ -42,14 +51,23 @@ export function TodayScreen({
       title={formatRelativeDate(date)}
       subtitle={formatLongDate(date)}
       actions={
-        date !== today && (
-          <Chip
-            label="Today"
-            aria-label="Go to today"
-            tint="accentText"
-            onPress={() => selectDate(today)}
+        <>
+          {date === today ? (
+            <SearchButton />
+          ) : (
+            <Chip
+              label="Today"
+              aria-label="Go to today"
+              tint="accentText"
+              onPress={() => selectDate(today)}
+            />
+          )}
+          <IconButton
+            icon="calendar-outline"
+            label="Open calendar"
+            onPress={() => appNavigation.navigate('Calendar', { date })}
           />
-        )
+        </>
       }
     >
       <DayStrip agendas={weekAgendas} selectedDate={date} onSelect={selectDate} />
@@ -58,10 +76,18 @@ export function TodayScreen({
         header={
           <View style={styles.overview}>
             <CalendarAccessBanner status={calendarStatus} />
+            <NotificationAccessBanner isDismissible />
+            <TrialEndingBanner />
+            <PlanningOverview agenda={agenda} calendarStatus={calendarStatus} />
             {shouldSuggestNextStep && <NextStepCard />}
-            <Timeline agenda={agenda} FreeInterval={FreeIntervalRow} />
+            <Timeline
+              agenda={agenda}
+              FreeInterval={FreeIntervalRow}
+              TaskAccessory={date === today ? FocusButton : undefined}
+            />
           </View>
         }
+        footer={date === today ? <TodayRoutinesSection /> : undefined}
         emptyState={
           isEmptyOtherDay ? (
             <EmptyState

@@ -7,12 +7,14 @@ import {
   validateProjectAnswers,
   type ProjectAnswers,
 } from '@Domain/Clarify/clarifyCommands';
+import { useProjectLimitGate } from '@Hooks/useProjectLimitGate';
 import { useRecords } from '@Hooks/useRecords';
 
 import { StepLayout, type StepProps } from './StepLayout';
 
 export function ProjectStep({ applyDecision, ...layoutProps }: StepProps): ReactNode {
   const projects = useRecords((records) => records.projects);
+  const requireProjectSlot = useProjectLimitGate();
   const [answers, setAnswers] = useState<ProjectAnswers>({
     outcome: layoutProps.task.title,
     firstAction: '',
@@ -24,8 +26,10 @@ export function ProjectStep({ applyDecision, ...layoutProps }: StepProps): React
   function submitAnswers(): void {
     setHasSubmitted(true);
     if (errors.outcome || errors.firstAction) return;
-    applyDecision((task, commandContext, records) =>
-      clarifyAsProject(task, answers, records, commandContext),
+    requireProjectSlot(() =>
+      applyDecision((task, commandContext, records) =>
+        clarifyAsProject(task, answers, records, commandContext),
+      ),
     );
   }
 

@@ -25,7 +25,9 @@ export function OrganizationFields({ task }: { task: Task }): ReactNode {
   );
 
   function setStatus(status: OpenTaskStatus): void {
-    executeTaskCommand(task.id, (current, now) => setTaskStatus(current, status, now));
+    executeTaskCommand(task.id, (current, now, records) =>
+      setTaskStatus(current, status, now, records),
+    );
   }
 
   return (

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { ListGroup } from '@Components/Base/ListGroup';
+import { DeferRow } from '@Components/Defer/DeferRow';
 import { DateRow } from '@Components/Form/DateRow';
 import { PropertyRow } from '@Components/Form/PropertyRow';
+import { ReminderRow } from '@Components/Notifications/ReminderRow';
 import { DurationSheet } from '@Components/Pickers/DurationSheet';
+import { RepeatRow } from '@Components/Recurrence/RepeatRow';
 import { TimeSlotSheet } from '@Components/Tasks/TimeSlotSheet';
 import { isTaskOpen, type Task } from '@Domain/Tasks/task';
+import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { createEstimatePatch, hasTimeSlot } from '@Domain/Tasks/timeSlot';
 import { formatDuration } from '@Domain/Time/formatDuration';
 import { toLocalDate } from '@Domain/Time/instant';
@@ -35,6 +39,7 @@ export function ScheduleFields({ task }: { task: Task }): ReactNode {
         valueColor="accentText"
         sheet={<TimeSlotSheet task={task} />}
       />
+      {hasTimeSlot(task) && isTaskOpen(task) && <ReminderRow task={task} />}
       <DateRow
         title="Due"
         icon="alert-circle-outline"
@@ -43,6 +48,8 @@ export function ScheduleFields({ task }: { task: Task }): ReactNode {
         onChange={(due) => updateTask(task.id, { due })}
         onClear={() => updateTask(task.id, { due: undefined }, 'Due date removed')}
       />
+      {isTaskActionable(task) && <DeferRow task={task} />}
+      {isTaskActionable(task) && <RepeatRow task={task} />}
       <PropertyRow
         title="Estimate"
         icon="hourglass-outline"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NotesInput } from '@Components/Form/NotesInput';
 import { Checkbox } from '@Components/Tasks/Checkbox';
+import { hasCheckbox, StatusIcon } from '@Components/Tasks/StatusIcon';
 import { TaskTitleInput } from '@Components/Tasks/TaskTitleInput';
 import { SPACING } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
@@ -22,12 +23,16 @@ export function TaskHeading({ task }: { task: Task }): ReactNode {
 
   return (
     <View style={styles.row}>
-      <Checkbox
-        label={isOpen ? 'Complete task' : 'Reopen task'}
-        isChecked={task.status === 'done'}
-        color="accentText"
-        onPress={toggleCompletion}
-      />
+      {hasCheckbox(task) ? (
+        <Checkbox
+          label={isOpen ? 'Complete task' : 'Reopen task'}
+          isChecked={task.status === 'done'}
+          color="accentText"
+          onPress={toggleCompletion}
+        />
+      ) : (
+        <StatusIcon task={task} />
+      )}
       <View style={styles.inputs}>
         <TaskTitleInput task={task} />
         <NotesInput

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { Image } from 'react-native';
+
+export function AppLogo({ size = 88 }: { size?: number }): ReactNode {
+  return (
+    <Image
+      aria-hidden
+      source={require('../../../assets/icon.png')}
+      style={{ width: size, height: size, borderRadius: size / 4 }}
+    />
+  );
+}
