@@ -1,37 +1,44 @@
-import type { RecordType } from '@Domain/Records/recordTypes';
+import { parseRecordKey, serializeRecordKey, type RecordKey } from '@Domain/Sync/recordKey';
 import type { KeyValueStore } from '@Services/KeyValueStore/KeyValueStore';
-
-export interface RecordKey {
-  type: RecordType;
-  id: string;
-}
 
 /** The records that have changed on this device since they were last pushed. */
 export interface SyncQueue {
   enqueueKey(key: RecordKey): void;
   removeKey(key: RecordKey): void;
   listKeys(): RecordKey[];
+  countKeys(): number;
 }
 
 const STORAGE_KEY_PREFIX = 'syncQueue:';
 
-function toStorageKey({ type, id }: RecordKey): string {
-  return `${STORAGE_KEY_PREFIX}${type}:${id}`;
-}
-
-function parseStorageKey(storageKey: string): RecordKey {
-  const [, type, ...idParts] = storageKey.split(':');
-  return { type: type as RecordType, id: idParts.join(':') };
+function toStorageKey(key: RecordKey): string {
+  return STORAGE_KEY_PREFIX + serializeRecordKey(key);
 }
 
 export function createSyncQueue(keyValueStore: KeyValueStore): SyncQueue {
+  /** Filled by the first listing, so that counting after each commit does not scan the storage. */
+  let cachedKeys: Set<string> | undefined;
+
+  function loadStorageKeys(): Set<string> {
+    cachedKeys = new Set(
+      keyValueStore.getAllKeys().filter((storageKey) => storageKey.startsWith(STORAGE_KEY_PREFIX)),
+    );
+    return cachedKeys;
+  }
+
   return {
-    enqueueKey: (key) => keyValueStore.set(toStorageKey(key), '1'),
-    removeKey: (key) => keyValueStore.remove(toStorageKey(key)),
+    enqueueKey(key) {
+      keyValueStore.set(toStorageKey(key), '1');
+      cachedKeys?.add(toStorageKey(key));
+    },
+    removeKey(key) {
+      keyValueStore.remove(toStorageKey(key));
+      cachedKeys?.delete(toStorageKey(key));
+    },
     listKeys: () =>
-      keyValueStore
-        .getAllKeys()
-        .filter((storageKey) => storageKey.startsWith(STORAGE_KEY_PREFIX))
-        .map(parseStorageKey),
+      [...loadStorageKeys()].map((storageKey) =>
+        parseRecordKey(storageKey.slice(STORAGE_KEY_PREFIX.length)),
+      ),
+    countKeys: () => (cachedKeys ?? loadStorageKeys()).size,
   };
 }

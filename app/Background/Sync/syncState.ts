@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { instantSchema } from '@Domain/Time/instant';
+import { createPersistedStore, type PersistedStore } from '@Store/persistedStore';
+import type { StoreRuntime } from '@Store/storeRuntime';
+
+const syncStateSchema = z.object({
+  isEnabled: z.boolean().catch(true),
+  /** The account or directory that receives uploads. If unset, the current one is accepted. */
+  locationId: z.string().optional().catch(undefined),
+  cursor: z.string().optional().catch(undefined),
+  /** The current device id, and those of the devices that this one was restored from. */
+  ownDeviceIds: z.array(z.string()).catch([]),
+  lastSequence: z.int().catch(0),
+  lastSyncedAt: instantSchema.optional().catch(undefined),
+});
+
+export type SyncStateStore = PersistedStore<z.infer<typeof syncStateSchema>>;
+
+export function createSyncStateStore({ services }: StoreRuntime): SyncStateStore {
+  return createPersistedStore(services.keyValueStore, 'sync', syncStateSchema);
+}
+
+/**
+ * A system backup copies `deviceId`, and two devices with one id would delete each other's
+ * batches. The cursor is cleared because a backup does not capture MMKV and SQLite atomically.
+ */
+export function ensureUniqueDeviceId(
+  { services, deviceStore }: StoreRuntime,
+  stateStore: SyncStateStore,
+): void {
+  const installationId = services.syncTransport.getInstallationId();
+  if (deviceStore.getState().deviceId === installationId) return;
+  const ownDeviceIds = [...stateStore.getState().ownDeviceIds, installationId];
+  stateStore.updateState({ ownDeviceIds, cursor: undefined });
+  deviceStore.updateState({ deviceId: installationId });
+}

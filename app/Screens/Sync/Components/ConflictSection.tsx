@@ -1,0 +1,66 @@
+import { useMemo, type ReactNode } from 'react';
+import { useState } from 'react';
+
+import { IconBadge } from '@Components/Base/IconBadge';
+import { ListGroup } from '@Components/Base/ListGroup';
+import { ListRow } from '@Components/Base/ListRow';
+import { SectionHeader } from '@Components/Base/SectionHeader';
+import { useRuntime } from '@Contexts/RuntimeContext';
+import { useSheet } from '@Contexts/SheetContext';
+import { readConflicts } from '@Database/conflictQueries';
+import { isDeleted } from '@Domain/Records/syncedRecord';
+import type { SyncConflict } from '@Domain/Sync/conflict';
+import { getConflictTitle, RECORD_CATEGORIES } from '@Domain/Sync/describeConflict';
+import { useRecords } from '@Hooks/useRecords';
+import { useDateFormatter } from '@Hooks/useTime';
+
+import { ConflictSheet } from './ConflictSheet';
+
+const PAGE_SIZE = 20;
+
+function ConflictRow({ conflict }: { conflict: SyncConflict }): ReactNode {
+  const { showSheet } = useSheet();
+  const { formatDateTime } = useDateFormatter();
+  const title = useRecords((records) => getConflictTitle(conflict, records));
+  const { icon, color } = RECORD_CATEGORIES[conflict.type];
+  const actionText = isDeleted(conflict.record) ? 'Deleted here' : 'Edited here';
+  return (
+    <ListRow
+      title={title}
+      subtitle={`${actionText} · ${formatDateTime(conflict.record.updatedAt)}`}
+      leading={<IconBadge icon={icon} color={color} />}
+      onPress={() => showSheet(<ConflictSheet conflict={conflict} title={title} />)}
+    />
+  );
+}
+
+export function ConflictSection({ conflictCount }: { conflictCount: number }): ReactNode {
+  const { database } = useRuntime();
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const conflicts = useMemo(
+    () => readConflicts(database, Math.min(rowLimit, conflictCount)),
+    [database, rowLimit, conflictCount],
+  );
+  if (conflictCount === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Replaced edits" detail={String(conflictCount)} />
+      <ListGroup>
+        {conflicts.map((conflict) => (
+          <ConflictRow
+            key={`${conflict.type}:${conflict.record.id}:${conflict.record.updatedAt}`}
+            conflict={conflict}
+          />
+        ))}
+        {conflictCount > rowLimit && (
+          <ListRow
+            title="Show more"
+            titleColor="accentText"
+            trailing={null}
+            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@Components/Base/AppText';
+import { Button } from '@Components/Base/Button';
+import { ListGroup } from '@Components/Base/ListGroup';
+import { ListRow } from '@Components/Base/ListRow';
+import { SwitchRow } from '@Components/Form/SwitchRow';
+import { Screen } from '@Components/Layout/Screen';
+import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
+import { useServices } from '@Contexts/RuntimeContext';
+import { describeSyncStatus } from '@Domain/Sync/describeSyncStatus';
+import { formatCount } from '@Domain/Text/formatCount';
+import { useSyncStatus } from '@Hooks/useSyncStatus';
+import { useDateFormatter } from '@Hooks/useTime';
+
+import { ConflictSection } from './Components/ConflictSection';
+import { StatusHeader } from './Components/StatusHeader';
+import { useSyncActions } from './hooks/useSyncActions';
+import { styles } from './styles';
+
+const LOCATION_TEXTS = {
+  iCloud: {
+    switchTitle: 'Sync with iCloud',
+    footnote:
+      'Your data goes only to your own iCloud, and from there to your other iPhones and iPads. Android devices can’t join.',
+  },
+  directory: {
+    switchTitle: 'Sync through a folder',
+    footnote:
+      'Your data goes only to the folder that you choose. Your cloud app takes it to your other Android devices. iPhones and iPads can’t join.',
+  },
+};
+
+export function SyncScreen(): ReactNode {
+  const status = useSyncStatus();
+  const { formatDateTime } = useDateFormatter();
+  const { locationKind } = useServices().syncTransport;
+  const { setEnabled, setUpLocation, requestSync } = useSyncActions();
+  const description = describeSyncStatus(status, locationKind);
+  const isSetUp = status.isActive && status.failure !== 'directoryNotSelected';
+
+  const primaryButton = description.setUpLabel ? (
+    <Button label={description.setUpLabel} onPress={setUpLocation} />
+  ) : (
+    <Button label="Sync now" icon="sync" isLoading={status.isSyncing} onPress={requestSync} />
+  );
+
+  return (
+    <Screen title="Sync" captureButton="header" footer={status.isActive && primaryButton}>
+      <ScreenScrollView gap={0}>
+        <StatusHeader description={description} />
+        <ListGroup>
+          <SwitchRow
+            title={LOCATION_TEXTS[locationKind].switchTitle}
+            icon="cloud-outline"
+            isOn={status.isActive}
+            onChange={setEnabled}
+          />
+          {isSetUp && (
+            <ListRow
+              title="Last synced"
+              icon="time-outline"
+              value={status.lastSyncedAt ? formatDateTime(status.lastSyncedAt) : 'Not yet'}
+            />
+          )}
+          {isSetUp && (
+            <ListRow
+              title="Waiting to sync"
+              icon="arrow-up-circle-outline"
+              value={status.pendingCount ? formatCount(status.pendingCount, 'change') : 'Nothing'}
+            />
+          )}
+          {isSetUp && locationKind === 'directory' && (
+            <ListRow title="Change folder" icon="folder-outline" onPress={setUpLocation} />
+          )}
+        </ListGroup>
+        <ConflictSection conflictCount={status.conflictCount} />
+        <AppText variant="caption" color="textSecondary" style={styles.footnote}>
+          {LOCATION_TEXTS[locationKind].footnote}
+        </AppText>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

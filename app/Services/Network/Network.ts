@@ -1,0 +1,4 @@
+export interface Network {
+  /** Returns a function that removes the listener. */
+  onReconnect(listener: () => void): () => void;
+}
