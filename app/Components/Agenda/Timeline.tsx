@@ -11,6 +11,7 @@ import { useSettings } from '@Hooks/useSettings';
 import { useCurrentMinute, useDateFormatter } from '@Hooks/useTime';
 
 import { ClassCard } from './ClassCard';
+import { CurrentTimeMarker } from './CurrentTimeMarker';
 import { EventCard } from './EventCard';
 import { TimelineEntry } from './TimelineEntry';
 
@@ -48,10 +49,7 @@ export function Timeline({ agenda, FreeInterval, TaskAccessory }: TimelineProps)
       case 'currentTime':
         return (
           <TimelineEntry key={row.key} label={formatTime(row.start)} labelColor="danger">
-            <View accessible aria-label="Current time" style={styles.currentTime}>
-              <View style={styles.currentTimeDot} />
-              <View style={styles.currentTimeLine} />
-            </View>
+            <CurrentTimeMarker />
           </TimelineEntry>
         );
       case 'freeInterval':
@@ -103,7 +101,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  currentTime: { flexDirection: 'row', alignItems: 'center', marginLeft: -4 },
-  currentTimeDot: { width: 8, height: 8, borderRadius: RADII.full, backgroundColor: colors.danger },
-  currentTimeLine: { flex: 1, height: 2, backgroundColor: colors.danger },
 }));

@@ -1,10 +1,11 @@
 import { validateName } from '@Domain/Text/validateName';
 import type { ClockTime } from '@Domain/Time/instant';
-import type { Weekday } from '@Domain/Time/localDate';
+import type { LocalDate, Weekday } from '@Domain/Time/localDate';
 import { addMinutesWithinDay, toMinuteOfDay } from '@Domain/Time/minuteOfDay';
 
 import { DEFAULT_CLASS_COLOR } from './classColors';
 import type { ClassEntry } from './classEntry';
+import { listUpcomingClassDates } from './classOccurrences';
 
 /** The input of the class form. Saving it stores one class per weekday. */
 export interface ClassDraft extends Pick<
@@ -53,11 +54,24 @@ export function createStartTimePatch(draft: ClassDraft, start: ClockTime): Parti
   return durationMin > 0 ? { start, end: addMinutesWithinDay(start, durationMin) } : { start };
 }
 
+export function listUpcomingDraftDates(
+  draft: ClassDraft,
+  fromDate: LocalDate,
+  maxCount: number,
+): LocalDate[] {
+  return draft.weekdays
+    .flatMap((weekday) => listUpcomingClassDates({ ...draft, weekday }, fromDate, maxCount))
+    .sort()
+    .slice(0, maxCount);
+}
+
 /** Returns a message for each invalid field. */
 export function validateClassDraft(draft: ClassDraft): ClassDraftErrors {
   const errors: ClassDraftErrors = {};
   const titleError = validateName(draft.title);
   if (titleError) errors.title = titleError;
+  const locationError = draft.location.trim() === '' ? undefined : validateName(draft.location);
+  if (locationError) errors.location = locationError;
   if (draft.weekdays.length === 0) errors.weekdays = 'Choose at least one day.';
   if (draft.end <= draft.start) errors.end = 'The class must end after it starts.';
   if (draft.startDate && draft.endDate && draft.endDate < draft.startDate)

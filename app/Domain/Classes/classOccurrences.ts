@@ -1,4 +1,3 @@
-import { toUtcDate } from '@Domain/Time/instant';
 import {
   addDays,
   countDaysBetween,
@@ -12,14 +11,16 @@ import type { ClassEntry } from './classEntry';
 
 type ClassRecurrence = Pick<
   ClassEntry,
-  'weekday' | 'weekInterval' | 'startDate' | 'endDate' | 'excludedDates' | 'createdAt'
+  'weekday' | 'weekInterval' | 'startDate' | 'endDate' | 'excludedDates'
 >;
 
-/** Weeks count from `startDate`, or else from the day on which the class was created. */
+/** Weeks count from this Monday if a class has no `startDate`. */
+const DEFAULT_ANCHOR_DATE: LocalDate = '2024-01-01';
+
 function countWeeksUntilActiveWeek(recurrence: ClassRecurrence, date: LocalDate): number {
-  const { weekInterval, startDate, createdAt } = recurrence;
+  const { weekInterval, startDate = DEFAULT_ANCHOR_DATE } = recurrence;
   if (weekInterval === 1) return 0;
-  const dayCount = countDaysBetween(startDate ?? toUtcDate(createdAt), date);
+  const dayCount = countDaysBetween(startDate, date);
   const weekIndex = Math.floor(dayCount / DAYS_PER_WEEK);
   return Math.ceil(weekIndex / weekInterval) * weekInterval - weekIndex;
 }

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ItemLabel } from '@Domain/CalendarGrid/itemLabels';
+
+import { useGridTextScale } from './gridMetrics';
+import { CONDENSED_LINE_HEIGHT, GridText } from './GridText';
+
+const LINE_HEIGHT = 16;
+const MAX_TOP_PADDING = 8;
+const MAX_TITLE_LINE_COUNT = 3;
+const MAX_WORDS_PER_LINE = 4;
+
+interface BlockTextProps {
+  label: ItemLabel;
+  details: readonly string[];
+  /** The height of the block, which decides how many lines appear. */
+  height: number;
+}
+
+/** Returns how many lines fit a block, and the top padding that centers them in a short one. */
+export function useBlockLines(height: number): { lineCount: number; paddingTop: number } {
+  const lineHeight = LINE_HEIGHT * useGridTextScale();
+  const lineCount = Math.max(Math.floor((height - MAX_TOP_PADDING) / lineHeight), 1);
+  return {
+    lineCount,
+    paddingTop: Math.min((height - lineCount * lineHeight) / 2, MAX_TOP_PADDING),
+  };
+}
+
+export function BlockText({ label, details, height }: BlockTextProps): ReactNode {
+  const { lineCount, paddingTop } = useBlockLines(height);
+  const visibleDetails = details.slice(0, lineCount - 1);
+  return (
+    <View style={{ paddingTop }}>
+      <GridText
+        variant="captionStrong"
+        numberOfLines={Math.min(lineCount - visibleDetails.length, MAX_TITLE_LINE_COUNT)}
+        isStruckThrough={label.isDeclined}
+        style={styles.title}
+      >
+        {label.title}
+      </GridText>
+      {visibleDetails.map((detail, index) => (
+        <GridText key={index} color={label.color} isTabular>
+          {detail}
+        </GridText>
+      ))}
+    </View>
+  );
+}
+
+/** Wraps the title only between words, because the text engine would split a long word. */
+export function NarrowBlockText({ label, details, height }: BlockTextProps): ReactNode {
+  const lineHeight = CONDENSED_LINE_HEIGHT * useGridTextScale();
+  const lineCount = Math.max(Math.floor((height - styles.narrowText.marginTop) / lineHeight), 1);
+  const words = label.title.trim().split(/\s+/, lineCount * MAX_WORDS_PER_LINE);
+  return (
+    <View style={[styles.narrowText, { maxHeight: lineCount * lineHeight }]}>
+      <View style={styles.words}>
+        {words.map((word, index) => (
+          <GridText key={index} isCondensed isStruckThrough={label.isDeclined}>
+            {word}
+          </GridText>
+        ))}
+      </View>
+      {details.map((detail, index) => (
+        <GridText key={index} isCondensed color={label.color}>
+          {detail}
+        </GridText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { lineHeight: LINE_HEIGHT },
+  narrowText: { marginTop: 2, overflow: 'hidden' },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+});

@@ -1,0 +1,14 @@
+import { selectUnscheduledTasks } from '@Domain/Planning/candidates';
+import { compareByPriority, type TaskRecords } from '@Domain/Tasks/availability';
+import type { Task } from '@Domain/Tasks/task';
+import { hasTimeSlot } from '@Domain/Tasks/timeSlot';
+import { toInstant } from '@Domain/Time/instant';
+import type { LocalDate } from '@Domain/Time/localDate';
+
+/** Returns the tasks without a slot that can be done on `date`: dateless ones, then due ones. */
+export function selectDrawerTasks(records: TaskRecords, date: LocalDate): Task[] {
+  const tasks = selectUnscheduledTasks(records, date, toInstant(date))
+    .filter((task) => !hasTimeSlot(task))
+    .sort(compareByPriority);
+  return [...tasks.filter((task) => !task.due), ...tasks.filter((task) => task.due)];
+}

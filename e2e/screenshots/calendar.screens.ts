@@ -1,0 +1,79 @@
+import { getDrawerCardPoint, getHourPoint, openCalendar } from '../calendarPage';
+import { findControl, openApp, pressControl, test, typeText } from '../previewTest';
+import { getPoint, startLongPress } from '../touchInput';
+import { saveScreenshots } from './saveScreenshots';
+
+test('day, week and month', async ({ page }) => {
+  await openCalendar(page);
+  await saveScreenshots(page, 'calendar-day');
+  const drawerTouch = await startLongPress(
+    page,
+    await getDrawerCardPoint(page, 'Back up the photos'),
+  );
+  await drawerTouch.moveTo(await getPoint(page.getByTestId('timeGrid'), 0.7, 0.4));
+  await saveScreenshots(page, 'calendar-drag');
+  await drawerTouch.moveTo(await getHourPoint(page, '11:00'));
+  await drawerTouch.endTouch();
+  await saveScreenshots(page, 'calendar-overlap');
+  await pressControl(page, 'Undo');
+  await pressControl(page, /Go to date/);
+  await pressControl(page, 'Today');
+  await pressControl(page, 'Week');
+  await saveScreenshots(page, 'calendar-week');
+  const blockTouch = await startLongPress(
+    page,
+    await getPoint(findControl(page, /^Draft quarterly budget/)),
+  );
+  await blockTouch.moveTo(await getHourPoint(page, '11:00', 'Saturday'));
+  await saveScreenshots(page, 'calendar-week-drag');
+  await blockTouch.moveTo({ x: 180, y: 10 });
+  await blockTouch.endTouch();
+  await pressControl(page, 'Month');
+  await saveScreenshots(page, 'calendar-month');
+  await pressControl(page, /^Statistics II/);
+  await saveScreenshots(page, 'class-date');
+});
+
+test('class schedule', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'Browse');
+  await pressControl(page, /^Class schedule/);
+  await saveScreenshots(page, 'classes');
+  await pressControl(page, /^Data lab/);
+  await saveScreenshots(page, 'class-form');
+});
+
+test('empty calendar without access on a 23-hour day', async ({ page }) => {
+  await openCalendar(page, {
+    scenario: 'empty',
+    calendarPermission: 'denied',
+    now: '2027-03-28T02:30',
+  });
+  await saveScreenshots(page, 'calendar-empty');
+  await pressControl(page, 'Month');
+  await saveScreenshots(page, 'calendar-month-empty');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Class schedule/);
+  await saveScreenshots(page, 'classes-empty');
+  await pressControl(page, 'Add a class');
+  await typeText(page, 'Ends', '08:00');
+  await pressControl(page, 'Save class');
+  await saveScreenshots(page, 'class-form-errors');
+});
+
+test.describe('at tablet width', () => {
+  test.use({ viewport: { width: 1194, height: 834 } });
+
+  test('calendar and class schedule', async ({ page }) => {
+    await openCalendar(page);
+    await saveScreenshots(page, 'calendar-wide-day');
+    await pressControl(page, 'Week');
+    await saveScreenshots(page, 'calendar-wide-week');
+    await pressControl(page, 'Month');
+    await saveScreenshots(page, 'calendar-wide-month');
+    await openApp(page);
+    await pressControl(page, 'Browse');
+    await pressControl(page, /^Class schedule/);
+    await saveScreenshots(page, 'classes-wide');
+  });
+});
