@@ -13,7 +13,7 @@ function describeBoundary(
 ): Pick<LocalNotification, 'title' | 'body'> {
   const { kind, cycleNumber, end } = endingPhase;
   if (kind === 'break') {
-    const body = `Block ${cycleNumber + 1} of ${session.cyclesPlanned} has started.`;
+    const body = `Cycle ${cycleNumber + 1} of ${session.cyclesPlanned} has started.`;
     return { title: 'Back to work', body };
   }
   if (cycleNumber < session.cyclesPlanned) {

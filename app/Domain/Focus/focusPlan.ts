@@ -16,12 +16,15 @@ export const PLAN_FIELDS: Record<keyof FocusPlan, PlanField> = {
   cyclesPlanned: { settingName: 'focusCycleCount', minValue: 1, maxValue: 8, step: 1 },
 };
 
+export function clampPlanValue(name: keyof FocusPlan, value: number): number {
+  const { minValue, maxValue } = PLAN_FIELDS[name];
+  return Math.min(Math.max(value, minValue), maxValue);
+}
+
 export function getDefaultPlan(settings: Settings): FocusPlan {
   // Restored settings can hold any positive integer.
-  function readSetting(name: keyof FocusPlan): number {
-    const { settingName, minValue, maxValue } = PLAN_FIELDS[name];
-    return Math.min(Math.max(settings[settingName], minValue), maxValue);
-  }
+  const readSetting = (name: keyof FocusPlan): number =>
+    clampPlanValue(name, settings[PLAN_FIELDS[name].settingName]);
   return {
     workMin: readSetting('workMin'),
     breakMin: readSetting('breakMin'),

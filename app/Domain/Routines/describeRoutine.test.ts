@@ -1,13 +1,4 @@
-import { describeDueDays, describeRoutineDay, describeTodayProgress } from './describeRoutine';
-
-test.each([
-  [[0], 'Sun'],
-  [[0, 1, 4], 'Mon, Thu, Sun'],
-  [[6, 0], 'Weekends'],
-  [[1, 2, 3, 4, 5], 'Weekdays'],
-])('describes the due days %j as "%s" when weeks start on Monday', (days, expected) => {
-  expect(describeDueDays(days, 1)).toBe(expected);
-});
+import { describeRoutineDay, describeTodayProgress } from './describeRoutine';
 
 test('a duration just below its target does not read as reached', () => {
   const day = { status: 'pending', value: 19.9, target: 20 };

@@ -1,27 +1,7 @@
-import { formatWeekday } from '@Domain/Time/dateFormatter';
-import { listWeekdays, type Weekday } from '@Domain/Time/localDate';
-
 import { hasTarget, type Routine } from './routine';
 import type { RoutineDay } from './routineDay';
 import { countDays } from './routineStats';
 import { countRequiredDays, type RoutineSummary } from './routineSummary';
-
-const DAY_SET_LABELS: Record<string, string> = {
-  '0123456': 'Every day',
-  '12345': 'Weekdays',
-  '06': 'Weekends',
-};
-
-/** Formats as "Every day", "Weekdays", "Weekends" or "Mon, Thu". */
-export function describeDueDays(days: readonly Weekday[], firstWeekday: Weekday): string {
-  return (
-    DAY_SET_LABELS[[...days].sort().join('')] ??
-    listWeekdays(firstWeekday)
-      .filter((weekday) => days.includes(weekday))
-      .map((weekday) => formatWeekday(weekday, 'short'))
-      .join(', ')
-  );
-}
 
 /** Formats as "8 glasses", "20 min" or "8". */
 export function formatAmount({ type, unit }: Routine, amount: number): string {

@@ -13,7 +13,7 @@ export function addRoutine(fields: RoutineFields, commandContext: CommandContext
 }
 
 /** A day that has its result keeps it, so a schedule change then starts on the next day. */
-export function hasResult({ status }: RoutineDay): boolean {
+function hasResult({ status }: RoutineDay): boolean {
   return status === 'success' || status === 'failure';
 }
 
@@ -39,8 +39,8 @@ export function updateRoutine(
 /** Logs a running timer first. No day is due while archived, so the streak is kept. */
 export function archiveRoutine(
   routine: Routine,
-  currentDay: RoutineDay,
   commandContext: CommandContext,
+  currentDay: RoutineDay,
 ): RecordChange[] {
   return [
     ...stopRoutineTimer(routine, commandContext),

@@ -112,7 +112,7 @@ describe('a schedule change', () => {
   test('by archiving and restoring leaves the days between unscored', () => {
     const routine = createRoutineOn('2027-01-01', { type: 'avoid' });
     const archiveDay = { date: '2027-01-04', status: 'pending' };
-    const [{ record: archivedRoutine }] = archiveRoutine(routine, archiveDay, SEED_COMMAND_CONTEXT);
+    const [{ record: archivedRoutine }] = archiveRoutine(routine, SEED_COMMAND_CONTEXT, archiveDay);
 
     const restoreDay = { date: '2027-01-10', status: 'notDue' };
     const [{ record }] = updateRoutine(archivedRoutine, { archived: false }, restoreDay);

@@ -29,13 +29,17 @@ export interface RoutineOverview {
   completionPercent: number | undefined;
 }
 
-export function isDueToday({ currentDay }: RoutineSummary): boolean {
-  return currentDay.status !== 'notDue';
+/** A running timer counts as due, so that its stop control stays in the lists. */
+export function isDueToday({ routine, currentDay }: RoutineSummary): boolean {
+  return currentDay.status !== 'notDue' || routine.timerStartedAt !== undefined;
 }
 
-/** Counts the days that are due and not skipped. */
+export function isDayRequired({ status }: RoutineDay): boolean {
+  return status !== 'notDue' && status !== 'skipped';
+}
+
 export function countRequiredDays(days: readonly RoutineDay[]): number {
-  return days.filter(({ status }) => status !== 'notDue' && status !== 'skipped').length;
+  return days.filter(isDayRequired).length;
 }
 
 export function buildRoutineOverview(

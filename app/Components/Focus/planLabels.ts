@@ -1,0 +1,15 @@
+import type { IconName } from '@Constants/icons';
+import type { FocusPlan } from '@Domain/Focus/focusSession';
+
+export interface PlanLabel {
+  name: keyof FocusPlan;
+  label: string;
+  icon: IconName;
+  unit?: string;
+}
+
+export const PLAN_LABELS: readonly PlanLabel[] = [
+  { name: 'workMin', label: 'Work', icon: 'timer-outline', unit: 'min' },
+  { name: 'breakMin', label: 'Break', icon: 'cafe-outline', unit: 'min' },
+  { name: 'cyclesPlanned', label: 'Cycles', icon: 'repeat' },
+];

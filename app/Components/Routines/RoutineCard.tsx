@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@Components/Base/AppText';
+import { Card } from '@Components/Base/Card';
+import { resolveIconName } from '@Components/Base/Icon';
+import { IconBadge } from '@Components/Base/IconBadge';
+import { Touchable } from '@Components/Base/Touchable';
+import { SPACING } from '@Constants/theme';
+import type { Routine } from '@Domain/Routines/routine';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+
+export const ROUTINE_ICON_SIZE = 48;
+
+interface RoutineCardProps {
+  routine: Routine;
+  /** Follows the title in the accessibility label. */
+  statusLabel: string;
+  /** Defaults to the routine's icon in gray. */
+  leading?: ReactNode;
+  subtitle?: ReactNode;
+  /** The controls at the end of the card. */
+  children: ReactNode;
+}
+
+/** A routine in a list. Pressing it opens the routine's detail. */
+export function RoutineCard({
+  routine,
+  statusLabel,
+  leading = <IconBadge icon={resolveIconName(routine.icon)} color="textSecondary" />,
+  subtitle,
+  children,
+}: RoutineCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`${routine.title}, ${statusLabel}`}
+        style={styles.content}
+        onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}
+      >
+        <View style={styles.leading}>{leading}</View>
+        <View style={styles.labels}>
+          <AppText numberOfLines={2}>{routine.title}</AppText>
+          {subtitle}
+        </View>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.sm,
+    padding: 0,
+    paddingRight: SPACING.md,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingVertical: 11,
+  },
+  leading: { width: ROUTINE_ICON_SIZE, alignItems: 'center' },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/Base/AppText';
+import { Button } from '@Components/Base/Button';
+import { CategoryGrid } from '@Components/Base/CategoryGrid';
+import { Banner } from '@Components/Feedback/Banner';
+import { FormField } from '@Components/Form/FormField';
+import { TextField } from '@Components/Form/TextField';
+import { WeekdayChips } from '@Components/Form/WeekdayChips';
+import { Screen } from '@Components/Layout/Screen';
+import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
+import { toggleItem } from '@Domain/Collections/toggleItem';
+import type { ScreenProps } from '@Types/navigation';
+
+import { IconField } from './Components/IconField';
+import { ReminderFields } from './Components/ReminderFields';
+import { TargetFields } from './Components/TargetFields';
+import { useRoutineForm } from './hooks/useRoutineForm';
+import { ROUTINE_TYPES } from './routineTypes';
+import { styles } from './styles';
+
+export function RoutineFormScreen({ route }: ScreenProps<'RoutineForm'>): ReactNode {
+  const routineId = route.params?.routineId;
+  const form = useRoutineForm(routineId);
+  const { values, errors, updateValues, submitForm } = form;
+  const { label, icon, color, titlePlaceholder } = ROUTINE_TYPES[values.type];
+  const isNew = routineId === undefined;
+
+  return (
+    <Screen
+      title={isNew ? 'New routine' : 'Edit routine'}
+      dismissButton="close"
+      footer={
+        <>
+          {Object.values(errors).some(Boolean) && (
+            <AppText variant="caption" color="danger" isCentered>
+              Check the marked fields to save.
+            </AppText>
+          )}
+          <Button label="Save routine" onPress={submitForm} />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        {isNew ? (
+          <CategoryGrid
+            options={Object.values(ROUTINE_TYPES)}
+            selectedValue={values.type}
+            onSelect={(type) => updateValues({ type })}
+          />
+        ) : (
+          <Banner
+            icon={icon}
+            color={color}
+            title={label}
+            message="Past days keep their results, and so does today once it’s done."
+          />
+        )}
+        <View style={styles.fieldRow}>
+          <IconField
+            icon={values.icon}
+            color={color}
+            onChange={(iconName) => updateValues({ icon: iconName })}
+          />
+          <View style={styles.growingField}>
+            <TextField
+              label="Name"
+              placeholder={titlePlaceholder}
+              value={values.title}
+              errorMessage={errors.title}
+              returnKeyType="done"
+              onChangeText={(title) => updateValues({ title })}
+            />
+          </View>
+        </View>
+        <TargetFields {...form} />
+        <FormField label="Days" errorMessage={errors.days}>
+          <WeekdayChips
+            selectedWeekdays={values.days}
+            color={color}
+            onPressWeekday={(weekday) => updateValues({ days: toggleItem(values.days, weekday) })}
+          />
+        </FormField>
+        <ReminderFields
+          time={values.reminderTime}
+          onChange={(reminderTime) => updateValues({ reminderTime })}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

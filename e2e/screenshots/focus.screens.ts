@@ -1,0 +1,40 @@
+import { openApp, pressControl, test } from '../previewTest';
+import { saveScreenshots } from './saveScreenshots';
+
+test('a focus session', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+  await pressControl(page, 'Focus on Draft quarterly budget');
+  await saveScreenshots(page, 'focus-setup');
+  await pressControl(page, 'Start session');
+  await page.clock.fastForward('26:30');
+  await saveScreenshots(page, 'focus-break');
+  await page.clock.fastForward('11:00');
+  await saveScreenshots(page, 'focus');
+  await pressControl(page, 'Minimize');
+  await saveScreenshots(page, 'focus-bar');
+  await pressControl(page, /^Draft quarterly budget/);
+  await saveScreenshots(page, 'focus-task');
+  await pressControl(page, 'Return to focus session');
+  await pressControl(page, 'Pause');
+  await saveScreenshots(page, 'focus-paused');
+  await pressControl(page, 'Stats');
+  await saveScreenshots(page, 'focus-week');
+  await pressControl(page, 'Month');
+  await pressControl(page, 'Previous month');
+  await saveScreenshots(page, 'focus-month');
+  await pressControl(page, 'Timer');
+  await pressControl(page, 'Resume');
+  await page.clock.fastForward('02:00:00');
+  await saveScreenshots(page, 'focus-summary');
+});
+
+test('focus without history', async ({ page }) => {
+  await openApp(page, { scenario: 'empty', notificationPermission: 'denied' });
+  await pressControl(page, 'Browse');
+  await saveScreenshots(page, 'focus-tile');
+  await pressControl(page, 'Focus');
+  await saveScreenshots(page, 'focus-first-use');
+  await pressControl(page, 'Stats');
+  await saveScreenshots(page, 'focus-stats-empty');
+});
