@@ -19,7 +19,7 @@ test('plan your day', async ({ page }) => {
 });
 
 test('replan and deadlines', async ({ page }) => {
-  await openApp(page, { scenario: 'large' });
+  await openApp(page, { scenario: 'large', now: '2027-03-10T16:20' });
   await saveScreenshots(page, 'plan-alerts');
   await pressControl(page, /Show$/);
   await saveScreenshots(page, 'plan-deadlines');
@@ -47,9 +47,9 @@ test('perspectives', async ({ page }) => {
   await pressControl(page, 'New perspective');
   await typeText(page, 'Name', 'At my desk');
   await pressControl(page, 'Context, Any');
+  await saveScreenshots(page, 'perspective-contexts');
   await pressControl(page, '@calls');
   await pressControl(page, '@computer');
-  await saveScreenshots(page, 'perspective-contexts');
   await pressControl(page, 'Done');
   await pressControl(page, 'Takes at most: 30 min');
   await saveScreenshots(page, 'perspective-editor');

@@ -4,7 +4,7 @@ import { hasTimeSlot } from '@Domain/Tasks/timeSlot';
 import { createEvent, createInterval, createTask } from '@test/factories';
 import { failNextWrite } from '@test/failNextWrite';
 import { renderApp } from '@test/renderApp';
-import { pressControl, typeText } from '@test/userActions';
+import { advanceTime, pressControl, typeText } from '@test/userActions';
 
 const createAction = (title, estimateMin = 60) =>
   createTask({ title, status: 'next', estimateMin });
@@ -87,6 +87,19 @@ test('without calendar access, the plan warns and can still be confirmed', async
   await pressControl('Confirm 1 task');
 
   expect(readRecords('task')[0]).toMatchObject(createInterval('09:00', '10:00'));
+});
+
+test('closing the planner during a slow calendar read schedules nothing', async () => {
+  const { readRecords, services } = await openPlanner();
+  jest
+    .spyOn(services.deviceCalendar, 'listEvents')
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5_000, [])));
+  await pressControl('Confirm 1 task');
+
+  await pressControl('Close');
+  await advanceTime(5_000);
+
+  expect(readRecords('task')[0].start).toBeUndefined();
 });
 
 test('a failed write keeps the plan on screen', async () => {

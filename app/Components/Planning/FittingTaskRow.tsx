@@ -14,10 +14,15 @@ import { useDateFormatter } from '@Hooks/useTime';
 
 interface FittingTaskRowProps {
   proposal: Proposal;
+  showsStartTime: boolean;
   onPress: () => void;
 }
 
-export function FittingTaskRow({ proposal, onPress }: FittingTaskRowProps): ReactNode {
+export function FittingTaskRow({
+  proposal,
+  showsStartTime,
+  onPress,
+}: FittingTaskRowProps): ReactNode {
   const { task } = proposal;
   const { formatTime, formatTimeRange } = useDateFormatter();
   const metadata = useTaskMetadata(task, ['timeSlot', 'duration', 'notes']);
@@ -33,9 +38,11 @@ export function FittingTaskRow({ proposal, onPress }: FittingTaskRowProps): Reac
         <MetadataLine parts={[{ text: formatDuration(getDurationMin(proposal)) }, ...metadata]} />
       </View>
       {task.flagged && <Icon name="flag" size={18} color="warning" />}
-      <AppText variant="captionStrong" color="accentText" isTabular>
-        {formatTime(proposal.start)}
-      </AppText>
+      {showsStartTime && (
+        <AppText variant="captionStrong" color="accentText" isTabular>
+          at {formatTime(proposal.start)}
+        </AppText>
+      )}
     </Touchable>
   );
 }

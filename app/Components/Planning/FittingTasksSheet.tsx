@@ -17,7 +17,7 @@ import { FREE_TIME_DRAWING } from './drawings';
 import { FittingTaskRow } from './FittingTaskRow';
 import { usePlanningInputs } from './usePlanningInputs';
 
-/** Offers the tasks that fit the free `interval`, and schedules the chosen one at its start. */
+/** Offers the tasks that fit the free `interval`, and schedules the chosen one as early as possible. */
 export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNode {
   const { closeSheet } = useSheet();
   const { updateTask } = useTaskActions();
@@ -39,7 +39,7 @@ export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNo
   return (
     <>
       <SheetHeader
-        title={`${formatDuration(getDurationMin(interval))} free`}
+        title={`What fits in ${formatDuration(getDurationMin(interval))}`}
         subtitle={`${formatRelativeDate(date)} ${formatTimeRange(interval)}`}
       />
       {proposals.length === 0 ? (
@@ -60,6 +60,7 @@ export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNo
             <FittingTaskRow
               key={proposal.task.id}
               proposal={proposal}
+              showsStartTime={proposal.start !== interval.start}
               onPress={() => scheduleProposal(proposal)}
             />
           )}

@@ -5,8 +5,7 @@ import { AppText } from '@Components/Base/AppText';
 import { Touchable } from '@Components/Base/Touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@Constants/theme';
 import { useSheet } from '@Contexts/SheetContext';
-import { listFittingProposals } from '@Domain/Planning/proposal';
-import { formatCount } from '@Domain/Text/formatCount';
+import { describeFittingTasks } from '@Domain/Planning/describePlan';
 import { formatDuration } from '@Domain/Time/formatDuration';
 import { toLocalDate } from '@Domain/Time/instant';
 import { getDurationMin, type Interval } from '@Domain/Time/interval';
@@ -16,28 +15,17 @@ import { useIsPro } from '@Hooks/useIsPro';
 import { FittingTasksSheet } from './FittingTasksSheet';
 import { usePlanningInputs } from './usePlanningInputs';
 
-/** A larger count tells the user nothing more, and counting stops early. */
-const MAX_EXACT_COUNT = 20;
-
-/** Returns `undefined` if no task fits. */
-function useFitLabel({ start, end }: Interval): string | undefined {
-  const { candidates, constraints } = usePlanningInputs(toLocalDate(start));
-  const taskCount = useMemo(
-    () => listFittingProposals(candidates, { start, end }, constraints, MAX_EXACT_COUNT + 1).length,
-    [candidates, start, end, constraints],
-  );
-  if (taskCount === 0) return undefined;
-  return taskCount > MAX_EXACT_COUNT
-    ? `${MAX_EXACT_COUNT}+ tasks fit`
-    : formatCount(taskCount, 'task fits', 'tasks fit');
-}
-
 /** A free interval of a timeline. On Pro, it opens the tasks that fit. */
 export function FreeIntervalRow({ interval }: { interval: Interval }): ReactNode {
   const styles = useStyles();
   const { showSheet } = useSheet();
   const isPro = useIsPro();
-  const fitLabel = useFitLabel(interval);
+  const { start, end } = interval;
+  const { candidates, constraints } = usePlanningInputs(toLocalDate(start));
+  const fitLabel = useMemo(
+    () => (isPro ? describeFittingTasks(candidates, { start, end }, constraints) : undefined),
+    [isPro, candidates, start, end, constraints],
+  );
   const durationLabel = `${formatDuration(getDurationMin(interval))} free`;
   const durationText = (
     <AppText variant="caption" color="textSecondary">
@@ -45,7 +33,7 @@ export function FreeIntervalRow({ interval }: { interval: Interval }): ReactNode
     </AppText>
   );
 
-  if (!isPro || fitLabel === undefined) return <View style={styles.outline}>{durationText}</View>;
+  if (fitLabel === undefined) return <View style={styles.outline}>{durationText}</View>;
   return (
     <Touchable
       aria-label={`${durationLabel}, ${fitLabel}`}

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  message: { flex: 1, paddingVertical: SPACING.xs },
+  message: { flex: 1, paddingVertical: SPACING.sm },
 });

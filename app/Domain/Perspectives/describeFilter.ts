@@ -9,8 +9,11 @@ function describeDueRange(dayCount: number): string {
   return dayCount === 1 ? 'Due by tomorrow' : `Due within ${dayCount} days`;
 }
 
-/** Formats as "@calls, @home · Flagged · Up to 15 min". */
-export function describeFilter(filter: PerspectiveFilter, records: ReferenceRecords): string {
+/** Returns one label for each field of `filter` that is set. */
+export function listConditionLabels(
+  filter: PerspectiveFilter,
+  records: ReferenceRecords,
+): string[] {
   const parts = REFERENCE_TYPES.map((type) =>
     listSelectedOptions(type, filter, records)
       .map((option) => option.label)
@@ -19,7 +22,12 @@ export function describeFilter(filter: PerspectiveFilter, records: ReferenceReco
   if (filter.flagged) parts.push('Flagged');
   if (filter.dueWithinDays !== undefined) parts.push(describeDueRange(filter.dueWithinDays));
   if (filter.maxEstimate !== undefined) parts.push(`Up to ${formatDuration(filter.maxEstimate)}`);
-  return parts.filter(Boolean).join(' · ') || 'All tasks';
+  return parts.filter(Boolean);
+}
+
+/** Formats as "@calls, @home · Flagged · Up to 15 min". */
+export function describeFilter(filter: PerspectiveFilter, records: ReferenceRecords): string {
+  return listConditionLabels(filter, records).join(' · ') || 'All tasks';
 }
 
 export function describeMatchCount(matchCount: number): string {

@@ -18,7 +18,7 @@ import type { PerspectiveFilter } from './perspective';
 export type FilterRecords = Pick<OpenRecords, 'tasks' | 'projects' | 'areas' | 'contexts'>;
 
 /** `later` holds next actions that are deferred, blocked or in a project that is not active. */
-export type TasksByAvailability = Record<'available' | 'inbox' | 'waiting' | 'later', Task[]>;
+type TasksByAvailability = Record<'available' | 'inbox' | 'waiting' | 'later', Task[]>;
 
 type TaskPredicate = (task: Task) => boolean;
 

@@ -11,10 +11,18 @@ import { toLocalDate, type Instant } from '@Domain/Time/instant';
 import { getDurationMin, sumDurationMin, type Interval } from '@Domain/Time/interval';
 
 import { findRemainingIntervals, type DayPlan } from './dayPlan';
-import { findFirstFit, getRequiredMin, type SlotConstraints } from './proposal';
+import {
+  findFirstFit,
+  getRequiredMin,
+  listFittingProposals,
+  type SlotConstraints,
+} from './proposal';
 import { findConflictingItem } from './replan';
 
-export type ProposalReason = Omit<MetadataPart, 'field'>;
+/** A larger count tells the user nothing more, so counting stops early. */
+const MAX_EXACT_FIT_COUNT = 20;
+
+type ProposalReason = Omit<MetadataPart, 'field'>;
 
 interface ReasonContext extends Pick<DayPlan, 'busyItems'> {
   now: Instant;
@@ -67,6 +75,24 @@ export function describeUnplacedTask(
     .filter((context) => context.availabilityWindow)
     .map((context) => `@${context.name}`);
   return `${prefix} · no gap during ${contextNames.join(' and ')} hours`;
+}
+
+/** Formats as "3 tasks fit". Returns `undefined` if no candidate fits `interval`. */
+export function describeFittingTasks(
+  candidates: readonly Task[],
+  interval: Interval,
+  constraints: SlotConstraints,
+): string | undefined {
+  const proposals = listFittingProposals(
+    candidates,
+    interval,
+    constraints,
+    MAX_EXACT_FIT_COUNT + 1,
+  );
+  if (proposals.length === 0) return undefined;
+  return proposals.length > MAX_EXACT_FIT_COUNT
+    ? `${MAX_EXACT_FIT_COUNT}+ tasks fit`
+    : formatCount(proposals.length, 'task fits', 'tasks fit');
 }
 
 /** Formats as "8 h 15 min free · 6 tasks fit". */

@@ -10,31 +10,43 @@ import { useDeadlineWarning } from '@Components/Planning/useDeadlineWarning';
 import { TaskList, type TaskSection } from '@Components/Tasks/TaskList';
 import type { TaskRowOptions } from '@Components/Tasks/TaskRow';
 import { SPACING } from '@Constants/theme';
-import type { DueTask } from '@Domain/Planning/deadlineWarning';
+import { getDeadlineRange, type DueTask } from '@Domain/Planning/deadlineWarning';
 import { compareByPriority } from '@Domain/Tasks/availability';
 import type { DateFormatter } from '@Domain/Time/dateFormatter';
-import { useDateFormatter } from '@Hooks/useTime';
+import { listDates, type LocalDate } from '@Domain/Time/localDate';
+import { useDateFormatter, useToday } from '@Hooks/useTime';
 
 import { ShortfallCard } from './Components/ShortfallCard';
 
 const ROW_OPTIONS: TaskRowOptions = { hiddenFields: ['due'] };
 
-function createSections(tasks: readonly DueTask[], dateFormatter: DateFormatter): TaskSection[] {
-  const dueDates = [...new Set(tasks.map((task) => task.due))].sort();
-  return dueDates.map((date) => ({
+function createSections(
+  tasks: readonly DueTask[],
+  today: LocalDate,
+  { formatInlineDate }: DateFormatter,
+): TaskSection[] {
+  const sortedTasks = [...tasks].sort(compareByPriority);
+  const overdueSection = {
+    key: 'overdue',
+    header: { title: 'Overdue' },
+    tasks: sortedTasks.filter((task) => task.due < today),
+  };
+  const daySections = listDates(getDeadlineRange(today)).map((date) => ({
     key: date,
-    header: { title: `Due ${dateFormatter.formatInlineDate(date)}` },
-    tasks: tasks.filter((task) => task.due === date).sort(compareByPriority),
+    header: { title: `Due ${formatInlineDate(date)}` },
+    tasks: sortedTasks.filter((task) => task.due === date),
     rowOptions: ROW_OPTIONS,
   }));
+  return [overdueSection, ...daySections];
 }
 
 export function DeadlinesScreen(): ReactNode {
+  const today = useToday();
   const dateFormatter = useDateFormatter();
   const { warning, calendarStatus } = useDeadlineWarning();
   const sections = useMemo(
-    () => createSections(warning?.tasks ?? [], dateFormatter),
-    [warning, dateFormatter],
+    () => createSections(warning?.tasks ?? [], today, dateFormatter),
+    [warning, today, dateFormatter],
   );
   return (
     <Screen title="Deadlines">

@@ -35,7 +35,7 @@ export function PerspectiveEditorScreen({ route }: ScreenProps<'PerspectiveEdito
 
   return (
     <Screen
-      title={perspectiveId ? 'Edit perspective' : 'New perspective'}
+      title="Perspective"
       dismissButton="close"
       actions={
         perspectiveId !== undefined && (
@@ -80,7 +80,7 @@ export function PerspectiveEditorScreen({ route }: ScreenProps<'PerspectiveEdito
           </ListGroup>
         </FormField>
         <LimitField
-          label="Due by"
+          label="Due within"
           limits={DUE_DAY_COUNTS}
           formatLimit={formatDueDayCount}
           selectedLimit={filter.dueWithinDays}

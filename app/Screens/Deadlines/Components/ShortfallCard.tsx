@@ -24,7 +24,7 @@ export function ShortfallCard({ warning }: { warning: DeadlineWarning }): ReactN
         <View style={[styles.shortfallSegment, { flex: shortfallMin }]} />
       </View>
       <AppText variant="caption" color="textSecondary">
-        Move a due date, shorten an estimate or delegate a task.
+        Open a task to move its due date or delegate it.
       </AppText>
     </Card>
   );

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { Chip } from '@Components/Base/Chip';
+import { ChipRow } from '@Components/Base/ChipRow';
 import { IconButton } from '@Components/Base/IconButton';
 import { Banner } from '@Components/Feedback/Banner';
 import { EmptyState } from '@Components/Feedback/EmptyState';
@@ -7,7 +9,7 @@ import type { Drawing } from '@Components/Feedback/Illustration';
 import { Screen } from '@Components/Layout/Screen';
 import { useFilterRecords } from '@Components/Perspectives/useMatchingTasks';
 import { TaskList } from '@Components/Tasks/TaskList';
-import { describeFilter } from '@Domain/Perspectives/describeFilter';
+import { listConditionLabels } from '@Domain/Perspectives/describeFilter';
 import { findDeletedReferenceType } from '@Domain/Perspectives/filterOptions';
 import type { Perspective } from '@Domain/Perspectives/perspective';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
@@ -31,26 +33,32 @@ export function PerspectiveContent({ perspective }: { perspective: Perspective }
   return (
     <Screen
       title={name}
-      subtitle={describeFilter(filter, records)}
       actions={<IconButton icon="options-outline" label="Edit perspective" onPress={openEditor} />}
     >
       <TaskList
         sections={sections}
         header={
-          deletedType && (
-            <Banner
-              icon="alert-circle"
-              title={`This filter uses a deleted ${deletedType}`}
-              message="No task can match that part of it."
-              action={{ label: 'Fix', onPress: openEditor }}
-            />
-          )
+          <>
+            <ChipRow>
+              {listConditionLabels(filter, records).map((label, index) => (
+                <Chip key={index} label={label} tint="accentText" onPress={openEditor} />
+              ))}
+            </ChipRow>
+            {deletedType && (
+              <Banner
+                icon="alert-circle"
+                title={`This filter uses a deleted ${deletedType}`}
+                message="No task can match that part of it."
+                action={{ label: 'Fix', onPress: openEditor }}
+              />
+            )}
+          </>
         }
         emptyState={
           <EmptyState
             drawing={FUNNEL_DRAWING}
             title="No tasks match"
-            message="Tasks appear here as soon as they fit this filter."
+            message="Tasks that fit this filter appear here."
             action={{ label: 'Edit filter', onPress: openEditor }}
           />
         }

@@ -38,7 +38,7 @@ export function PlanSuccess({ screenTitle, date, proposals, onUndo }: PlanSucces
       <ScreenScrollView>
         <SuccessView
           title="Your day is planned"
-          message={`${taskCount} scheduled for ${formatInlineDate(date)}, ${totalDuration} in all.`}
+          message={`${taskCount} for ${formatInlineDate(date)} · ${totalDuration}`}
         >
           <ListGroup>
             {[...proposals]

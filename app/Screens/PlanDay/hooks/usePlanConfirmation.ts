@@ -4,6 +4,7 @@ import { useRuntime } from '@Contexts/RuntimeContext';
 import { buildDayAgenda } from '@Domain/Agenda/dayAgenda';
 import { isProposalValid, scheduleProposals } from '@Domain/Planning/confirmPlan';
 import type { Proposal } from '@Domain/Planning/proposal';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCommand } from '@Hooks/useCommand';
 import { useUndo } from '@Hooks/useUndo';
 import type { Commit } from '@Store/commit';
@@ -26,12 +27,15 @@ export function usePlanConfirmation(review: PlanReview): PlanConfirmation {
   const { acceptedProposals: proposals, calendarStatus } = review;
   const { date } = review.plan;
   const runtime = useRuntime();
+  const navigation = useAppNavigation();
   const executeCommand = useCommand();
   const undoCommit = useUndo();
   const [state, setState] = useState<ConfirmationState>({ status: 'idle' });
   const isChecking = useRef(false);
 
   function commitIfValid({ status, events }: CalendarEventsResult): ConfirmationState {
+    // Leaving the screen during a slow calendar read cancels the confirmation.
+    if (!navigation.isFocused()) return { status: 'idle' };
     // A plan that was shown with the missing-calendar warning can be confirmed without events.
     if (calendarStatus === 'granted' && status !== 'granted')
       return { status: 'calendarUnavailable' };
