@@ -72,7 +72,8 @@ export function createLargeTaskRecords(
     }),
   );
 
-  function createRandomTask(): Task {
+  function createRandomTask(_value: unknown, index: number): Task {
+    const closedStatus = index % 50 === 0 ? 'trashed' : 'done';
     const isOpen = getRandom() < OPEN_FRACTION;
     const estimateMin = pickItem([10, 15, 30, 45, 60, 90]);
     const hasTimeSlot = isOpen && getRandom() < 0.1;
@@ -80,7 +81,7 @@ export function createLargeTaskRecords(
       id: createUuid(),
       title: createPhrase(),
       notes: getRandom() < 0.3 ? `${createPhrase()}. ${createPhrase()}. ${createPhrase()}.` : '',
-      status: isOpen ? pickItem(OPEN_STATUSES) : 'done',
+      status: isOpen ? pickItem(OPEN_STATUSES) : closedStatus,
       completedAt: isOpen
         ? undefined
         : toInstant(today) - Math.ceil(getRandom() * 20_000) * HOUR_MS,

@@ -23,6 +23,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      [style*='background-color: rgb(0, 150, 136)'] {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

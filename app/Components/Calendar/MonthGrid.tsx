@@ -39,7 +39,7 @@ export function MonthGrid({
     <View>
       <WeekdayLabels />
       {weeks.map((dates) => (
-        <View key={dates[0]} style={styles.week}>
+        <View key={dates[0]} style={[styles.week, agendas && styles.weekWithDots]}>
           {dates.map((date) => (
             <DayCell
               key={date}
@@ -56,4 +56,7 @@ export function MonthGrid({
   );
 }
 
-const styles = StyleSheet.create({ week: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  weekWithDots: { paddingBottom: 6 },
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '@Components/Base/Icon';
 import { IconButton } from '@Components/Base/IconButton';
@@ -19,17 +20,16 @@ export function CaptureButton({ isCompact }: { isCompact?: boolean }): ReactNode
     showSheet(<CaptureSheet />);
   }
 
-  if (isCompact)
+  if (isCompact) {
     return (
-      <IconButton
-        icon="add"
-        label="Capture"
-        color="onAccent"
-        backgroundColor="accent"
-        isRound
-        onPress={openCapture}
-      />
+      <View>
+        <IconButton icon="file-tray-outline" label="Capture" onPress={openCapture} />
+        <View style={styles.badge}>
+          <Icon name="add" size={12} color="onAccent" />
+        </View>
+      </View>
     );
+  }
   return (
     <Touchable aria-label="Capture" style={styles.button} onPress={openCapture}>
       <Icon name="add" size={34} color="onAccent" />
@@ -38,6 +38,18 @@ export function CaptureButton({ isCompact }: { isCompact?: boolean }): ReactNode
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  badge: {
+    position: 'absolute',
+    top: 7,
+    right: 6,
+    width: 14,
+    height: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
   button: {
     width: CAPTURE_BUTTON_SIZE,
     height: CAPTURE_BUTTON_SIZE,

@@ -53,7 +53,7 @@ export function CaptureChips({ capture, draft, onChangeDraft }: CaptureChipsProp
       {capture.hasRejectedProject && (
         <Chip
           role="status"
-          label={`No new project: the free plan has ${FREE_ACTIVE_PROJECT_LIMIT}`}
+          label={`Free plan limit: ${FREE_ACTIVE_PROJECT_LIMIT} active projects`}
           icon="lock-closed"
           tint="warning"
         />

@@ -29,6 +29,8 @@ export function InlineAddField({ ref, defaults }: InlineAddFieldProps): ReactNod
   const [draft, setDraft] = useState(EMPTY_CAPTURE_DRAFT);
   const { capture, suggestions } = useParsedCapture(draft, draft.text.length);
   const hasTitle = capture.title !== '';
+  const hasChips =
+    suggestions.length > 0 || capture.tokens.length > 0 || capture.hasRejectedProject;
   useDiscardConfirmation(hasTitle);
 
   function changeText(text: string): void {
@@ -46,7 +48,7 @@ export function InlineAddField({ ref, defaults }: InlineAddFieldProps): ReactNod
 
   return (
     <View>
-      {suggestions.length + capture.tokens.length > 0 && (
+      {hasChips && (
         <ChipRow isScrollable>
           <SuggestionChips suggestions={suggestions} onSelect={changeText} />
           <CaptureChips capture={capture} draft={draft} onChangeDraft={setDraft} />

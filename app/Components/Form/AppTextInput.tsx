@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ComponentType, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@Constants/theme';
 import { IsInBottomSheetContext } from '@Contexts/SheetContext';
@@ -31,8 +31,10 @@ export function AppTextInput({
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-      style={[{ padding: 0, fontFamily, fontSize, color: colors.text }, style]}
+      style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
       {...inputProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { padding: 0 } });

@@ -26,6 +26,11 @@ export function hasTimeSlot(task: Task): task is ScheduledTask {
   return task.start !== undefined && task.end !== undefined;
 }
 
+/** Returns the length of the task's time slot, or else its estimate. */
+export function getKnownDurationMin(task: Task): number | undefined {
+  return hasTimeSlot(task) ? getDurationMin(task) : task.estimateMin;
+}
+
 /** A first slot that the user chose reminds at its start. Otherwise the reminder is unchanged. */
 export function createTimeSlotPatch(
   task: Task,

@@ -1,12 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { selectTasksByStatus } from '@Domain/Tasks/selectTasksByStatus';
 import type { Task } from '@Domain/Tasks/task';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 import { useRecords } from '@Hooks/useRecords';
 import { useUndo } from '@Hooks/useUndo';
 import type { Commit } from '@Store/commit';
-
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Without `commit`, the item was skipped. */
 interface Decision {
@@ -34,7 +33,7 @@ export function useClarifyQueue(firstTaskId: string | undefined): ClarifyQueue {
   const undoCommit = useUndo();
   const tasks = useRecords((records) => records.tasks);
   const [decisions, setDecisions] = useState<Decision[]>([]);
-  const hasJustDecided = useRef(false);
+  const { recordTap, isDoubleTap } = useDoubleTapGuard();
   const skippedIds = new Set(decisions.filter(({ commit }) => !commit).map(({ taskId }) => taskId));
   const pendingTasks = selectTasksByStatus(tasks, 'inbox').filter(
     (task) => !skippedIds.has(task.id),
@@ -47,10 +46,9 @@ export function useClarifyQueue(firstTaskId: string | undefined): ClarifyQueue {
     itemCount: decisions.length + pendingTasks.length,
     skippedCount: skippedIds.size,
     canGoBack: lastDecision?.isReversible ?? false,
-    isDoubleTap: () => hasJustDecided.current,
+    isDoubleTap,
     recordDecision(decision) {
-      hasJustDecided.current = decision.commit !== undefined;
-      setTimeout(() => (hasJustDecided.current = false), DOUBLE_TAP_INTERVAL_MS);
+      if (decision.commit) recordTap();
       setDecisions([...decisions, decision]);
     },
     goBack() {
