@@ -1,0 +1,7 @@
+import { rmSync } from 'node:fs';
+
+import { getPrebuildPath } from './prebuild';
+
+export default function removePrebuild(): void {
+  rmSync(getPrebuildPath(), { recursive: true });
+}
