@@ -57,3 +57,11 @@ test('banners and task reminder', async ({ page }) => {
   await pressControl(page, /^Reminder/);
   await saveScreenshots(page, 'task-reminder');
 });
+
+test('locked Pro screen', async ({ page }) => {
+  await openApp(page, { entitlement: 'lapsed' });
+  await pressControl(page, 'Open calendar');
+  await saveScreenshots(page, 'paywall-calendar');
+  await pressControl(page, 'Subscribe');
+  await saveScreenshots(page, 'paywall-calendar-unlocked');
+});

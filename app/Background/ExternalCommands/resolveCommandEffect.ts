@@ -14,12 +14,9 @@ interface CommandEffect {
 }
 
 function toNavigationRequest(target: ScreenTarget): NavigationRequest {
-  switch (target.name) {
-    case 'Today':
-      return { name: 'Tabs', params: { screen: 'Today', params: { date: undefined } } };
-    default:
-      return target as NavigationRequest;
-  }
+  if (target.name !== 'Today') return target;
+  // Without the explicit `date`, the tab would keep the day that the user last selected.
+  return { name: 'Tabs', params: { screen: 'Today', params: { date: undefined } } };
 }
 
 /** A command takes effect as of its `createdAt`. One whose record no longer exists has no effect. */

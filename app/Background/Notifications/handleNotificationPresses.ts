@@ -1,3 +1,4 @@
+import { describeError } from '@Domain/Errors/userFacingError';
 import type { Instant } from '@Domain/Time/instant';
 import type { NotificationPress, Notifier } from '@Services/Notifier/Notifier';
 
@@ -24,8 +25,16 @@ function toExternalCommand(
 /** Call this in the entry point: on Android, a button press runs it without mounting the app. */
 export function handleNotificationPresses(notifier: Notifier, getRuntime: () => AppRuntime): void {
   notifier.setPressHandler(async (press) => {
-    const runtime = getRuntime();
-    applyExternalCommand(runtime, toExternalCommand(press, runtime.services.clock.getNow()));
-    await runtime.flushBackgroundTasks();
+    try {
+      const runtime = getRuntime();
+      applyExternalCommand(runtime, toExternalCommand(press, runtime.services.clock.getNow()));
+      await runtime.flushBackgroundTasks();
+    } catch (error) {
+      // There may be no screen for the error, so the notification returns with it.
+      await notifier.schedule({
+        ...press.notification,
+        body: `That didn’t work. ${describeError(error)}`,
+      });
+    }
   });
 }

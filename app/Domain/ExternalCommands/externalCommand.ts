@@ -7,7 +7,8 @@ import { localDateSchema } from '@Domain/Time/localDate';
 const taskReferenceSchema = z.object({ taskId: idSchema });
 
 const screenTargetSchema = z.union([
-  z.object({ name: z.literal(['Today', 'WeeklyReview', 'Routines', 'Focus']) }),
+  z.object({ name: z.literal('Today') }),
+  z.object({ name: z.literal(['WeeklyReview', 'Routines', 'Focus']) }),
   z.object({ name: z.literal('TaskDetail'), params: taskReferenceSchema }),
 ]);
 

@@ -1,7 +1,7 @@
 import { toInstant, toLocalDate } from '@Domain/Time/instant';
 import { addDays, listDates } from '@Domain/Time/localDate';
 
-import { describeDigest } from './describeDigest';
+import { describeDigests } from './describeDigests';
 import type { LocalNotification } from './localNotification';
 import type { NotificationContext } from './notificationContext';
 
@@ -20,9 +20,11 @@ export function listDigests({
   const isDeliveredToday = lastDigestAt !== undefined && toLocalDate(lastDigestAt) === today;
   const todayTriggerAt = isDeliveredToday ? lastDigestAt : toInstant(today, settings.digestTime);
   const endDate = addDays(today, UPCOMING_DIGEST_COUNT - (todayTriggerAt > now ? 1 : 0));
+  const dates = listDates({ startDate: today, endDate });
+  const texts = describeDigests(records, dates, dateFormatter);
 
-  return listDates({ startDate: today, endDate }).flatMap((date) => {
-    const text = describeDigest(records, date, dateFormatter);
+  return dates.flatMap((date, index) => {
+    const text = texts[index];
     if (!text) return [];
     return {
       id: `digest:${date}`,

@@ -19,7 +19,7 @@ const PRIORITIES: Record<NotificationKind, number> = {
 };
 
 /** The kinds that leave the screen when their subject is finished or moved. */
-const RETRACTABLE_KINDS: NotificationKind[] = ['taskReminder', 'focusCountdown'];
+const RETRACTABLE_KINDS: NotificationKind[] = ['taskReminder', 'routineReminder', 'focusCountdown'];
 
 export interface DeviceNotifications {
   pending: LocalNotification[];

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
 
 import { PaywallContext, type PaywallRequest } from '@Contexts/PaywallContext';
 import { useRuntime } from '@Contexts/RuntimeContext';
@@ -16,6 +17,7 @@ export function PaywallProvider({ children }: { children: ReactNode }): ReactNod
 
   const showPaywall = useCallback((newRequest: PaywallRequest = {}) => {
     Keyboard.dismiss();
+    hideMessage();
     setRequest(newRequest);
   }, []);
   const hidePaywall = useCallback(() => setRequest(undefined), []);

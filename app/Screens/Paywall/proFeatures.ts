@@ -6,6 +6,8 @@ interface FeatureDescription extends Category {
   benefit: string;
   /** The paywall's headline when this feature opened it. */
   reason: string;
+  /** How to continue without paying. */
+  freeAlternative?: string;
 }
 
 /** In the order that the paywall lists them. */
@@ -38,7 +40,8 @@ export const PRO_FEATURES: Record<ProFeature, FeatureDescription> = {
     ...CATEGORIES.project,
     label: 'Unlimited projects',
     benefit: 'Keep as many active as you need',
-    reason: `The free plan has room for ${FREE_ACTIVE_PROJECT_LIMIT} active projects`,
+    reason: `The free plan has room for ${FREE_ACTIVE_PROJECT_LIMIT}\u00A0active projects`,
+    freeAlternative: 'Finish one, put one on hold, or get Pro for as many as you like.',
   },
   sync: {
     icon: 'cloud',

@@ -17,7 +17,7 @@ export interface Notifier {
   getAccess(): Promise<NotificationAccess>;
   requestPermission(): Promise<PermissionStatus>;
   openExactAlarmSettings(): Promise<void>;
-  /** Replaces any notification that has the same id. */
+  /** Replaces any notification that has the same id. Shows it now if `triggerAt` has passed. */
   schedule(notification: LocalNotification): Promise<void>;
   /** Removes the notification, whether it is pending or delivered. */
   cancel(notificationId: string): Promise<void>;

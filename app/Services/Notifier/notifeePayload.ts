@@ -9,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { LocalNotification, NotificationKind } from '@Domain/Notifications/localNotification';
+import type { Instant } from '@Domain/Time/instant';
 
 import type { NotificationPress } from './Notifier';
 
@@ -48,7 +49,7 @@ function escapeText(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>');
 }
 
-export function toNotifeeNotification(notification: LocalNotification, now: number): Notification {
+export function toNotifeeNotification(notification: LocalNotification, now: Instant): Notification {
   const { id, kind, triggerAt, countdownEndsAt, actions = [] } = notification;
   const body = escapeText(notification.body);
   return {

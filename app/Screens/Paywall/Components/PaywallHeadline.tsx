@@ -14,6 +14,7 @@ import { Strands } from './Strands';
 
 /** Says why the paywall opened. */
 export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNode {
+  const description = feature && PRO_FEATURES[feature];
   const entitlement = useEntitlement();
   const status = describeEntitlement(entitlement, useToday());
   const consequence = entitlement.isPro
@@ -26,10 +27,10 @@ export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNod
         <AppLogo size={72} />
       </View>
       <AppText role="heading" variant="title" isCentered style={styles.text}>
-        {feature ? PRO_FEATURES[feature].reason : 'Your whole day, in one plan'}
+        {description?.reason ?? 'Your whole day, in one plan'}
       </AppText>
       <AppText variant="callout" color="textSecondary" isCentered style={styles.text}>
-        {`${status}.\n${consequence}`}
+        {description?.freeAlternative ?? `${status}.\n${consequence}`}
       </AppText>
     </View>
   );

@@ -40,7 +40,7 @@ export function Strands(): ReactNode {
             <Path d={path} stroke={colors.background} strokeWidth={13} />
             <Path
               d={path}
-              stroke={blendColors(colors[color], colors.background, 0.5)}
+              stroke={blendColors(colors[color], colors.background, 0.65)}
               strokeWidth={7}
             />
           </G>

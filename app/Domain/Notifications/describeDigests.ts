@@ -1,6 +1,11 @@
 import { selectTodayTasks } from '@Domain/Agenda/todayTasks';
-import { selectFirstNextAction, type TaskRecords } from '@Domain/Tasks/availability';
+import {
+  getTaskProject,
+  selectFirstNextAction,
+  type TaskRecords,
+} from '@Domain/Tasks/availability';
 import { countTasksByStatus } from '@Domain/Tasks/selectTasksByStatus';
+import type { Task } from '@Domain/Tasks/task';
 import { formatCount } from '@Domain/Text/formatCount';
 import type { DateFormatter } from '@Domain/Time/dateFormatter';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -68,14 +73,29 @@ function describeNextStep(records: TaskRecords, date: LocalDate): string | undef
   return undefined;
 }
 
-/** Returns `undefined` if there is nothing to tell about `date`. */
-export function describeDigest(
+/** Keeps the tasks that can be planned, and those that can block one in a sequential project. */
+function selectPlannableRecords({ tasks, projects }: TaskRecords): TaskRecords {
+  const plannableTasks = new Map<string, Task>();
+  for (const task of tasks.values()) {
+    const hasDate = (task.start ?? task.due ?? task.followUpDate) !== undefined;
+    if (hasDate || task.flagged || getTaskProject(task, projects)?.isSequential)
+      plannableTasks.set(task.id, task);
+  }
+  return { tasks: plannableTasks, projects };
+}
+
+/** Returns the text for each of `dates`, or `undefined` for a date with nothing to report. */
+export function describeDigests(
   records: TaskRecords,
-  date: LocalDate,
+  dates: readonly LocalDate[],
   dateFormatter: DateFormatter,
-): DigestText | undefined {
-  const plannedText = describePlannedTasks(records, date, dateFormatter);
-  if (plannedText) return plannedText;
-  const nextStep = describeNextStep(records, date);
-  return nextStep === undefined ? undefined : { title: 'Nothing is due today', body: nextStep };
+): (DigestText | undefined)[] {
+  // Narrowing first avoids a scan of all open tasks per date.
+  const plannableRecords = selectPlannableRecords(records);
+  return dates.map((date) => {
+    const plannedText = describePlannedTasks(plannableRecords, date, dateFormatter);
+    if (plannedText) return plannedText;
+    const nextStep = describeNextStep(records, date);
+    return nextStep === undefined ? undefined : { title: 'Nothing is due today', body: nextStep };
+  });
 }
