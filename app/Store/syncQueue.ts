@@ -6,6 +6,7 @@ export interface SyncQueue {
   enqueueKey(key: RecordKey): void;
   removeKey(key: RecordKey): void;
   listKeys(): RecordKey[];
+  /** Omits trial records, which are not changes that the user made. */
   countKeys(): number;
 }
 
@@ -15,30 +16,34 @@ function toStorageKey(key: RecordKey): string {
   return STORAGE_KEY_PREFIX + serializeRecordKey(key);
 }
 
-export function createSyncQueue(keyValueStore: KeyValueStore): SyncQueue {
-  /** Filled by the first listing, so that counting after each commit does not scan the storage. */
-  let cachedKeys: Set<string> | undefined;
+function isCounted(key: RecordKey): boolean {
+  return key.type !== 'trial';
+}
 
-  function loadStorageKeys(): Set<string> {
-    cachedKeys = new Set(
-      keyValueStore.getAllKeys().filter((storageKey) => storageKey.startsWith(STORAGE_KEY_PREFIX)),
-    );
-    return cachedKeys;
+export function createSyncQueue(keyValueStore: KeyValueStore): SyncQueue {
+  /** Loaded by the first count, so that counting after each commit does not scan the storage. */
+  let countedKeys: Set<string> | undefined;
+
+  function listKeys(): RecordKey[] {
+    return keyValueStore
+      .getAllKeys()
+      .filter((storageKey) => storageKey.startsWith(STORAGE_KEY_PREFIX))
+      .map((storageKey) => parseRecordKey(storageKey.slice(STORAGE_KEY_PREFIX.length)));
   }
 
   return {
+    listKeys,
     enqueueKey(key) {
       keyValueStore.set(toStorageKey(key), '1');
-      cachedKeys?.add(toStorageKey(key));
+      if (isCounted(key)) countedKeys?.add(toStorageKey(key));
     },
     removeKey(key) {
       keyValueStore.remove(toStorageKey(key));
-      cachedKeys?.delete(toStorageKey(key));
+      countedKeys?.delete(toStorageKey(key));
     },
-    listKeys: () =>
-      [...loadStorageKeys()].map((storageKey) =>
-        parseRecordKey(storageKey.slice(STORAGE_KEY_PREFIX.length)),
-      ),
-    countKeys: () => (cachedKeys ?? loadStorageKeys()).size,
+    countKeys() {
+      countedKeys ??= new Set(listKeys().filter(isCounted).map(toStorageKey));
+      return countedKeys.size;
+    },
   };
 }

@@ -1,7 +1,12 @@
+import { parseBackup } from '@Domain/Backup/backup';
 import { getContextIndex } from '@Domain/Contexts/contextIndex';
 import { selectAvailableTasks } from '@Domain/Tasks/availability';
+import { completeTask } from '@Domain/Tasks/taskCommands';
 import { commitChanges } from '@Store/commitChanges';
+import { createBackupFile } from '@Store/exportFiles';
 import { resolveConflict } from '@Store/resolveConflict';
+import { restoreBackup } from '@Store/restoreBackup';
+import { runCommand } from '@Store/runCommand';
 import { createContext, createProject, createTask, parseInstant } from '@test/factories';
 
 import {
@@ -125,4 +130,47 @@ test('a task stays available when another device deletes its project', async () 
   expect(selectAvailableTasks(deviceA.recordStore.getState(), '2027-03-10')).toMatchObject([
     { title: 'added' },
   ]);
+});
+
+test('completing a daily task on both devices creates one next instance', async () => {
+  const recurrence = {
+    frequency: 'daily',
+    interval: 1,
+    basis: 'schedule',
+    anchorDate: '2027-03-10',
+  };
+  saveTask(deviceA, 'task', { status: 'next', due: '2027-03-10', recurrence });
+  await syncDevices(deviceA, deviceB);
+
+  for (const device of [deviceA, deviceB]) {
+    runCommand(device, ({ tasks }, { now }) => completeTask(tasks.get('task'), now));
+  }
+  await syncDevices(deviceA, deviceB, deviceA);
+
+  for (const device of [deviceA, deviceB]) {
+    expect([...device.recordStore.getState().tasks.values()]).toMatchObject([
+      { due: '2027-03-11' },
+    ]);
+    expect(readLosingVersions(device)).toEqual([]);
+  }
+});
+
+test('deleted tasks that are restored from a backup stay after sync', async () => {
+  saveTask(deviceA, 'second');
+  saveTask(deviceA, 'third');
+  const backupFile = createBackupFile(deviceA);
+  for (const id of ['task', 'second', 'third']) deleteTask(deviceA, id);
+  await syncDevices(deviceA, deviceB);
+
+  await restoreBackup(deviceA, parseBackup(backupFile), { includesSettings: false });
+  await syncDevices(deviceA, deviceB, deviceA);
+
+  expect(readTitles(deviceA)).toEqual(['original', 'second', 'third']);
+  expect(readTitles(deviceB)).toEqual(['original', 'second', 'third']);
+});
+
+test('a device that joins later adopts the earlier trial end', async () => {
+  const deviceC = await startDevice(account, { now: '2027-06-01T09:00' });
+
+  expect(deviceC.entitlementStore.getState()).toEqual(deviceA.entitlementStore.getState());
 });

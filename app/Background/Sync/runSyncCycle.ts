@@ -63,7 +63,7 @@ async function pullRecords(
 
 /** Each step is idempotent, so the next cycle completes an interrupted one. */
 export async function runSyncCycle(context: CycleContext): Promise<void> {
-  const { runtime } = context;
+  const { runtime, stateStore } = context;
   const syncStore = await openBatchSyncStore(context);
   await pullRecords(context, syncStore);
 
@@ -72,5 +72,7 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
     await pushRecords(runtime, syncStore, chunk);
   }
   await syncStore.deleteSupersededData();
+
+  stateStore.updateState({ lastSyncedAt: runtime.services.clock.getNow() });
   if (syncStore.hasUnreadableData()) throw new SyncError('unreadableBatch');
 }

@@ -61,14 +61,16 @@ export function startSyncEngine(runtime: StoreRuntime): SyncEngine {
     statusStore.setState({ isSyncing: true });
     try {
       await runSyncCycle({ runtime, stateStore, signal });
-      const lastSyncedAt = services.clock.getNow();
-      stateStore.updateState({ lastSyncedAt });
-      statusStore.setState({ lastSyncedAt, failure: undefined });
+      statusStore.setState({ failure: undefined });
       return undefined;
     } catch (error) {
       return signal.aborted ? undefined : reportFailure(error);
     } finally {
-      statusStore.setState({ isSyncing: false, pendingCount: runtime.syncQueue.countKeys() });
+      statusStore.setState({
+        isSyncing: false,
+        lastSyncedAt: stateStore.getState().lastSyncedAt,
+        pendingCount: runtime.syncQueue.countKeys(),
+      });
     }
   }
 

@@ -8,11 +8,11 @@ import { useSyncStatus, useSyncSummary } from '@Hooks/useSyncStatus';
 export function SyncRow(): ReactNode {
   const navigation = useAppNavigation();
   const summary = useSyncSummary();
-  const { failure, conflictCount } = useSyncStatus();
+  const { isActive, failure, conflictCount } = useSyncStatus();
   return (
     <ListRow
       title="Sync"
-      subtitle={summary ?? 'Off'}
+      subtitle={summary ?? (isActive ? 'Not set up' : 'Off')}
       subtitleColor={summary && failure ? 'warning' : undefined}
       icon="cloud-outline"
       value={conflictCount > 0 ? formatCount(conflictCount, 'replaced edit') : undefined}

@@ -15,24 +15,13 @@ const IGNORED_FIELDS = new Set([
   'sourceSnapshot',
 ]);
 
-export interface FieldDifference {
-  field: string;
-  losingValue: unknown;
-  winningValue: unknown;
-}
-
-export function listFieldDifferences(
-  losingRecord: Record<string, unknown>,
-  winningRecord: Record<string, unknown>,
-): FieldDifference[] {
-  return Object.keys({ ...losingRecord, ...winningRecord })
+export function listDifferingFields(
+  record: Record<string, unknown>,
+  otherRecord: Record<string, unknown>,
+): string[] {
+  return Object.keys({ ...record, ...otherRecord })
     .filter((field) => !IGNORED_FIELDS.has(field))
-    .filter((field) => JSON.stringify(losingRecord[field]) !== JSON.stringify(winningRecord[field]))
-    .map((field) => ({
-      field,
-      losingValue: losingRecord[field],
-      winningValue: winningRecord[field],
-    }));
+    .filter((field) => JSON.stringify(record[field]) !== JSON.stringify(otherRecord[field]));
 }
 
 function isBasedOn(record: SyncedRecord, earlierRecord: SyncedRecord): boolean {
@@ -55,5 +44,5 @@ export function isConflict(
     return isDeleted(localRecord) !== isDeleted(remoteRecord);
   }
   const hasUserInput = localRecord.updatedAt !== DERIVED_RECORD_UPDATED_AT;
-  return hasUserInput && listFieldDifferences(localRecord, remoteRecord).length > 0;
+  return hasUserInput && listDifferingFields(localRecord, remoteRecord).length > 0;
 }

@@ -1,28 +1,13 @@
-import { CATEGORIES, type Category } from '@Constants/categories';
+import { CATEGORIES } from '@Constants/categories';
+import { RECORD_LABELS } from '@Domain/Backup/recordLabels';
 import { resolveContexts } from '@Domain/Contexts/contextIndex';
 import type { OpenRecords } from '@Domain/Records/openRecords';
-import type { RecordType } from '@Domain/Records/recordTypes';
 import { isDeleted, type SyncedRecord } from '@Domain/Records/syncedRecord';
 import type { ChecklistItem } from '@Domain/Tasks/task';
 import type { DateFormatter } from '@Domain/Time/dateFormatter';
 import { formatDuration } from '@Domain/Time/formatDuration';
 
-import { listFieldDifferences, type SyncConflict } from './conflict';
-
-export const RECORD_CATEGORIES: Record<RecordType, Category> = {
-  task: CATEGORIES.task,
-  project: CATEGORIES.project,
-  area: CATEGORIES.area,
-  context: CATEGORIES.context,
-  routine: CATEGORIES.routine,
-  classEntry: CATEGORIES.classEntry,
-  routineLog: { ...CATEGORIES.routine, label: 'Routine check-in' },
-  focusSession: { ...CATEGORIES.focus, label: 'Focus session' },
-  ink: { label: 'Handwriting', icon: 'pencil', color: 'accentText' },
-  perspective: { label: 'Perspective', icon: 'funnel', color: 'accentText' },
-  reviewRun: { label: 'Weekly Review', icon: 'checkmark-done', color: 'classEntry' },
-  trial: { label: 'Pro trial', icon: 'sparkles', color: 'accentText' },
-};
+import { listDifferingFields, type SyncConflict } from './conflict';
 
 const STATUS_LABELS: Record<string, { label: string }> = {
   ...CATEGORIES,
@@ -32,10 +17,9 @@ const STATUS_LABELS: Record<string, { label: string }> = {
   dropped: { label: 'Dropped' },
 };
 
-export interface ComparisonRow {
+export interface FieldDescription {
   label: string;
-  losingText: string;
-  winningText: string;
+  text: string;
 }
 
 type FieldFormat = [label: string, formatValue: (value: never) => string | undefined];
@@ -76,44 +60,35 @@ function createFieldFormats(
   };
 }
 
-export function getConflictTitle({ type, record }: SyncConflict, records: OpenRecords): string {
-  if ('title' in record) return record.title;
+export function getConflictTitle({ type, record }: SyncConflict, { tasks }: OpenRecords): string {
+  if ('title' in record && record.title !== '') return record.title;
   if ('name' in record) return record.name;
-  const task = type === 'ink' ? records.tasks.get(record.id) : undefined;
-  return task?.title ?? RECORD_CATEGORIES[type].label;
+  // Ink and the tombstone of an erased task have no title, but share the id of their task.
+  return tasks.get(record.id)?.title ?? RECORD_LABELS[type].label;
 }
 
-/** Returns one row per differing field. Fields without a text form share one last row. */
-export function compareVersions(
-  losingRecord: SyncedRecord,
-  winningRecord: SyncedRecord,
+/** Describes the fields of `record` that differ in `otherRecord`. */
+export function describeDifferences(
+  record: SyncedRecord & Record<string, unknown>,
+  otherRecord: SyncedRecord,
   records: OpenRecords,
   dateFormatter: DateFormatter,
-): ComparisonRow[] {
+): FieldDescription[] {
+  if (isDeleted(record))
+    return isDeleted(otherRecord) ? [] : [{ label: 'Status', text: 'Deleted' }];
+
   const fieldFormats = createFieldFormats(records, dateFormatter);
-  const differences = listFieldDifferences(losingRecord, winningRecord);
-  const rows = differences.flatMap(({ field, losingValue, winningValue }) => {
-    const fieldFormat = fieldFormats[field];
-    if (!fieldFormat) return [];
-    const [label, formatValue] = fieldFormat;
-    const formatText = (value: unknown): string =>
-      (value !== undefined && formatValue(value as never)) || 'None';
-    return { label, losingText: formatText(losingValue), winningText: formatText(winningValue) };
-  });
-  if (rows.length < differences.length) {
-    rows.push({
-      label: 'Other details',
-      losingText: 'As you left them here',
-      winningText: 'As they are now',
+  const fields = listDifferingFields(record, otherRecord);
+  const descriptions = Object.entries(fieldFormats)
+    .filter(([field]) => fields.includes(field))
+    .map(([field, [label, formatValue]]) => {
+      const text = record[field] === undefined ? undefined : formatValue(record[field] as never);
+      return { label, text: text || 'None' };
     });
+  if (isDeleted(otherRecord)) {
+    return descriptions.length > 0 ? descriptions : [{ label: 'Status', text: 'Not deleted' }];
   }
-  if (isDeleted(losingRecord) !== isDeleted(winningRecord)) {
-    const formatState = (record: SyncedRecord): string => (isDeleted(record) ? 'Deleted' : 'Kept');
-    rows.unshift({
-      label: 'Item',
-      losingText: formatState(losingRecord),
-      winningText: formatState(winningRecord),
-    });
-  }
-  return rows;
+  return descriptions.length < fields.length
+    ? [...descriptions, { label: 'Other details', text: 'Differ from the other version' }]
+    : descriptions;
 }

@@ -91,7 +91,8 @@ export function describeSyncStatus(
   locationKind: SyncLocationKind,
 ): SyncDescription {
   if (!status.isActive) {
-    const message = 'Everything stays on this device. Turn sync on to share it with your others.';
+    const message =
+      'Everything stays on this device. Turn on sync to have it on your other devices too.';
     return { icon: 'pause', title: 'Sync is off', message };
   }
   if (status.failure) return describeFailure(status.failure, locationKind);
@@ -99,7 +100,10 @@ export function describeSyncStatus(
     return { icon: 'sync', title: 'Syncing…', message: 'You can keep working in the meantime.' };
   }
   const locationName = locationKind === 'iCloud' ? 'iCloud' : 'sync folder';
-  const message = `Everything is saved to your ${locationName}.`;
+  const message =
+    status.conflictCount > 0
+      ? `Another device replaced ${formatCount(status.conflictCount, 'edit')} that you made here. You can review and restore below.`
+      : `Everything is saved to your ${locationName}.`;
   return { icon: 'checkmark-sharp', title: 'Up to date', message };
 }
 

@@ -21,13 +21,12 @@ import { styles } from './styles';
 const LOCATION_TEXTS = {
   iCloud: {
     switchTitle: 'Sync with iCloud',
-    footnote:
-      'Your data goes only to your own iCloud, and from there to your other iPhones and iPads. Android devices can’t join.',
+    footnote: 'Syncs your iPhones and iPads through your own iCloud. We never see your data.',
   },
   directory: {
     switchTitle: 'Sync through a folder',
     footnote:
-      'Your data goes only to the folder that you choose. Your cloud app takes it to your other Android devices. iPhones and iPads can’t join.',
+      'Syncs your Android devices through a folder in your own cloud. We never see your data.',
   },
 };
 
@@ -74,10 +73,10 @@ export function SyncScreen(): ReactNode {
             <ListRow title="Change folder" icon="folder-outline" onPress={setUpLocation} />
           )}
         </ListGroup>
-        <ConflictSection conflictCount={status.conflictCount} />
         <AppText variant="caption" color="textSecondary" style={styles.footnote}>
           {LOCATION_TEXTS[locationKind].footnote}
         </AppText>
+        <ConflictSection conflictCount={status.conflictCount} />
       </ScreenScrollView>
     </Screen>
   );

@@ -66,7 +66,7 @@ export function createDirectoryTransport(
     async readBatch(name) {
       const [file] = findFiles(name);
       if (!file) throw new Error(`Batch ${name} is not in the last directory listing`);
-      return directorySync.readFile(file.uri).catch(rethrowNativeError);
+      return directorySync.readFile(file.uri);
     },
     async saveBatch(name, content) {
       await directorySync

@@ -32,6 +32,8 @@ export class Simulation {
 
   addReplica(clockOffsetMs: number) {
     const connection = new this.sqlJs.Database();
+    // Avoids the slow file system emulation of sql.js.
+    connection.run('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
     const clock = { getNow: () => this.now + clockOffsetMs, getUtcOffsetMin: () => 0 };
     const id = `replica${this.replicas.length}`;
     const replica = new Replica(id, this.account, connection, { ...this.baseServices, clock });

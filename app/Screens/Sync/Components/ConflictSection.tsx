@@ -8,9 +8,10 @@ import { SectionHeader } from '@Components/Base/SectionHeader';
 import { useRuntime } from '@Contexts/RuntimeContext';
 import { useSheet } from '@Contexts/SheetContext';
 import { readConflicts } from '@Database/conflictQueries';
+import { RECORD_LABELS } from '@Domain/Backup/recordLabels';
 import { isDeleted } from '@Domain/Records/syncedRecord';
 import type { SyncConflict } from '@Domain/Sync/conflict';
-import { getConflictTitle, RECORD_CATEGORIES } from '@Domain/Sync/describeConflict';
+import { getConflictTitle } from '@Domain/Sync/describeConflict';
 import { useRecords } from '@Hooks/useRecords';
 import { useDateFormatter } from '@Hooks/useTime';
 
@@ -22,7 +23,7 @@ function ConflictRow({ conflict }: { conflict: SyncConflict }): ReactNode {
   const { showSheet } = useSheet();
   const { formatDateTime } = useDateFormatter();
   const title = useRecords((records) => getConflictTitle(conflict, records));
-  const { icon, color } = RECORD_CATEGORIES[conflict.type];
+  const { icon, color } = RECORD_LABELS[conflict.type];
   const actionText = isDeleted(conflict.record) ? 'Deleted here' : 'Edited here';
   return (
     <ListRow

@@ -4,7 +4,7 @@ import { Button } from '@Components/Base/Button';
 import { SheetHeader } from '@Components/Overlays/SheetHeader';
 import { readStoredVersions } from '@Database/recordQueries';
 import type { SyncConflict } from '@Domain/Sync/conflict';
-import { compareVersions } from '@Domain/Sync/describeConflict';
+import { describeDifferences } from '@Domain/Sync/describeConflict';
 import { useDatabaseQuery } from '@Hooks/useDatabaseQuery';
 import { useRecords } from '@Hooks/useRecords';
 import { useDateFormatter } from '@Hooks/useTime';
@@ -29,9 +29,10 @@ export function ConflictSheet({ conflict, title }: ConflictSheetProps): ReactNod
     [type, losingRecord],
   );
   const winningRecord = useDatabaseQuery(type, readWinningRecord);
-  const rows = compareVersions(losingRecord, winningRecord, records, dateFormatter);
+  const losingFields = describeDifferences(losingRecord, winningRecord, records, dateFormatter);
+  const winningFields = describeDifferences(winningRecord, losingRecord, records, dateFormatter);
 
-  if (rows.length === 0) {
+  if (losingFields.length === 0) {
     return (
       <>
         <SheetHeader title={title} subtitle="The current version now matches your edit." />
@@ -46,12 +47,12 @@ export function ConflictSheet({ conflict, title }: ConflictSheetProps): ReactNod
         heading="Your edit"
         tint="accentText"
         updatedAt={losingRecord.updatedAt}
-        fields={rows.map(({ label, losingText }) => ({ label, text: losingText }))}
+        fields={losingFields}
       />
       <VersionCard
         heading="Current version"
         updatedAt={winningRecord.updatedAt}
-        fields={rows.map(({ label, winningText }) => ({ label, text: winningText }))}
+        fields={winningFields}
       />
       <Button label="Restore my edit" onPress={() => resolveConflict('restore')} />
       <Button

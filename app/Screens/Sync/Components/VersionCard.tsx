@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
 import type { ColorToken } from '@Constants/theme';
+import type { FieldDescription } from '@Domain/Sync/describeConflict';
 import type { Instant } from '@Domain/Time/instant';
 import { useDateFormatter } from '@Hooks/useTime';
 
@@ -13,7 +14,7 @@ interface VersionCardProps {
   heading: string;
   tint?: ColorToken;
   updatedAt: Instant;
-  fields: readonly { label: string; text: string }[];
+  fields: readonly FieldDescription[];
 }
 
 /** Values are selectable, so that the user can copy text from one version into the other. */
