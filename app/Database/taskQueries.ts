@@ -52,13 +52,12 @@ export function countClosedTasks(database: SqlDatabase, status: ClosedTaskStatus
   return row?.taskCount ?? 0;
 }
 
+/** Unlike `LIKE`, `instr` has no wildcards to escape. */
 function createTermCondition({ text, projectIds }: SearchTerm): Condition {
-  const textMatch = String.raw`search_text LIKE ? ESCAPE '\'`;
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  if (projectIds.length === 0) return { sql: textMatch, parameters: [pattern] };
+  if (projectIds.length === 0) return { sql: 'instr(search_text, ?)', parameters: [text] };
   return {
-    sql: `(${textMatch} OR project_id IN (SELECT value FROM json_each(?)))`,
-    parameters: [pattern, JSON.stringify(projectIds)],
+    sql: '(instr(search_text, ?) OR project_id IN (SELECT value FROM json_each(?)))',
+    parameters: [text, JSON.stringify(projectIds)],
   };
 }
 

@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { findControl, openApp, pressControl, test, typeText } from '../previewTest';
+import { startSwipe } from '../startSwipe';
 import { saveScreenshots } from './saveScreenshots';
 
 const LIST_TITLES = ['Upcoming', 'Waiting', 'Someday', 'Reference', 'Logbook', 'Trash'];
-
-async function startSwipe(page: Page, label: RegExp, distance: number) {
-  const box = await findControl(page, label).first().boundingBox();
-  if (!box) throw new Error(`No row matches ${label}`);
-  await page.mouse.move(box.x + 140, box.y + 20);
-  await page.mouse.down();
-  await page.mouse.move(box.x + 140 + distance, box.y + 20, { steps: 6 });
-}
 
 async function saveEachList(page: Page, suffix: string) {
   await pressControl(page, 'Browse');
@@ -55,6 +48,7 @@ test('lists and search', async ({ page }) => {
   await pressControl(page, 'Search');
   await saveScreenshots(page, 'search-empty');
   await typeText(page, 'Search text', 'offsite');
+  await findControl(page, /^Spring offsite/).waitFor();
   await saveScreenshots(page, 'search');
   await typeText(page, 'Search text', 'zeppelin');
   await saveScreenshots(page, 'search-no-matches');

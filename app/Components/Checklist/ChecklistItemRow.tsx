@@ -21,6 +21,10 @@ interface ChecklistItemRowProps {
   item: ChecklistItem;
 }
 
+function joinLines(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** Saves as the user types. A blank title keeps the stored one. */
 export const ChecklistItemRow = memo(function ChecklistItemRow({
   taskId,
@@ -35,8 +39,8 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
   }
 
   function saveTitle(text: string): boolean {
-    if (validateChecklistText(text) !== undefined) return false;
-    const title = text.replace(/\s+/g, ' ').trim();
+    const title = joinLines(text);
+    if (validateChecklistText(title) !== undefined) return false;
     return title === '' || saveItem({ title });
   }
 
@@ -69,7 +73,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
           placeholder={item.title}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          errorMessage={validateChecklistText(inputProps.value)}
+          errorMessage={validateChecklistText(joinLines(inputProps.value))}
           {...inputProps}
         />
       </View>

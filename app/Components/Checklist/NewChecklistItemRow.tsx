@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@Components/Base/AppText';
 import { Icon } from '@Components/Base/Icon';
 import { TextButton } from '@Components/Base/TextButton';
-import { AppTextInput } from '@Components/Form/AppTextInput';
+import { GrowingTextInput } from '@Components/Form/GrowingTextInput';
 import { SPACING } from '@Constants/theme';
 import { useRuntime } from '@Contexts/RuntimeContext';
 import { addChecklistItems, validateChecklistText } from '@Domain/Tasks/checklistCommands';
@@ -32,15 +31,15 @@ export function NewChecklistItemRow({ taskId, placeholder }: NewChecklistItemRow
   }
 
   const { value, onChangeText, onBlur: finishEditing } = useAutosavedText('', addItems);
-  const errorMessage = validateChecklistText(value);
   return (
-    <View style={styles.container}>
-      <View style={styles.row}>
-        <Icon name="add" color="accentText" />
-        <AppTextInput
+    <View style={styles.row}>
+      <Icon name="add" color="accentText" />
+      <View style={styles.field}>
+        <GrowingTextInput
           aria-label="New step"
           placeholder={placeholder}
           value={value}
+          errorMessage={validateChecklistText(value)}
           returnKeyType="next"
           submitBehavior={value === '' ? 'blurAndSubmit' : 'submit'}
           style={styles.input}
@@ -48,20 +47,14 @@ export function NewChecklistItemRow({ taskId, placeholder }: NewChecklistItemRow
           onBlur={finishEditing}
           onSubmitEditing={finishEditing}
         />
-        {value !== '' && <TextButton label="Add" aria-label="Add step" onPress={finishEditing} />}
       </View>
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="caption" color="danger" style={styles.error}>
-          {errorMessage}
-        </AppText>
-      )}
+      {value !== '' && <TextButton label="Add" aria-label="Add step" onPress={finishEditing} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  input: { flex: 1, minWidth: 0, minHeight: 48 },
-  error: { marginBottom: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: 14 },
+  field: { flex: 1 },
+  input: { paddingTop: 14, paddingBottom: 14 },
 });

@@ -50,7 +50,7 @@ export const EMPTY_STATES: Record<
   },
   logbook: {
     title: 'Nothing completed yet',
-    message: 'Everything you finish is recorded here, day by day.',
+    message: 'Everything you finish is recorded here.',
     drawing: {
       shapes: ['M50 30h54q10 0 10 10v72q0 10-10 10H50q-8 0-8-8V38q0-8 8-8z'],
       lines: ['M35 52h13', 'M35 76h13', 'M35 100h13', 'M86 74h14', 'M86 98h14'],

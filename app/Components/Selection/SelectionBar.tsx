@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View, type ViewProps } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import { useStore } from 'zustand';
@@ -9,33 +9,19 @@ import { IconButton } from '@Components/Base/IconButton';
 import { TextButton } from '@Components/Base/TextButton';
 import { Touchable } from '@Components/Base/Touchable';
 import { COMPACT_FONT_SCALE, RADII, SPACING } from '@Constants/theme';
-import { useRuntime } from '@Contexts/RuntimeContext';
 import type { Task } from '@Domain/Tasks/task';
 import { formatCount } from '@Domain/Text/formatCount';
 import { createStyles } from '@Hooks/createStyles';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
-import { getTask } from '@Store/getTask';
 
 import type { SelectionStore } from './selectionStore';
 import { useBulkActions, type BulkAction } from './useBulkActions';
+import { useSelectedTasks } from './useSelectedTasks';
 
 interface SelectionBarProps extends Pick<ViewProps, 'style' | 'onLayout'> {
   selectionStore: SelectionStore;
   listedTasks: readonly Task[];
-}
-
-/** Deselects the tasks that leave the list, so that no action changes a task out of sight. */
-function useSelectionPruning(selectionStore: SelectionStore, listedIds: ReadonlySet<string>): void {
-  const previousIdsRef = useRef(listedIds);
-  useEffect(() => {
-    const { selectedIds, setSelection } = selectionStore.getState();
-    const keptIds = [...selectedIds].filter(
-      (id) => listedIds.has(id) || !previousIdsRef.current.has(id),
-    );
-    if (keptIds.length < selectedIds.size) setSelection(keptIds);
-    previousIdsRef.current = listedIds;
-  }, [selectionStore, listedIds]);
 }
 
 function BulkActionButton({ action, tasks }: { action: BulkAction; tasks: Task[] }): ReactNode {
@@ -63,12 +49,10 @@ export function SelectionBar({
   onLayout,
 }: SelectionBarProps): ReactNode {
   const styles = useStyles();
-  const runtime = useRuntime();
   const navigation = useAppNavigation();
   const { selectedIds, setSelection, endSelection } = useStore(selectionStore);
   const actions = useBulkActions(endSelection);
-  const listedIds = useMemo(() => new Set(listedTasks.map((task) => task.id)), [listedTasks]);
-  useSelectionPruning(selectionStore, listedIds);
+  const selectedTasks = useSelectedTasks(selectionStore, listedTasks);
   useHardwareBack(true, endSelection);
   useEffect(() => navigation.addListener('blur', endSelection), [navigation, endSelection]);
   // The keyboard or an earlier toast would cover the bar.
@@ -77,10 +61,9 @@ export function SelectionBar({
     hideMessage();
   }, []);
 
-  // A row in the list's header can be selected too, so the tasks are not taken from `listedTasks`.
-  const selectedTasks = [...selectedIds].flatMap((id) => getTask(runtime, id) ?? []);
   const candidateTasks = selectedTasks.length > 0 ? selectedTasks : listedTasks;
-  const areAllSelected = listedTasks.every((task) => selectedIds.has(task.id));
+  const listedIds = listedTasks.map((task) => task.id);
+  const areAllSelected = listedIds.every((id) => selectedIds.has(id));
 
   return (
     <View style={[styles.bar, style]} onLayout={onLayout}>
@@ -114,7 +97,7 @@ export function SelectionBar({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, colorScheme }) => ({
   bar: {
     position: 'absolute',
     right: SPACING.sm,
@@ -122,7 +105,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADII.card,
-    backgroundColor: colors.background,
+    backgroundColor: colorScheme === 'dark' ? colors.surfaceRaised : colors.background,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   },
   summary: {

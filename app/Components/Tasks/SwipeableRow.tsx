@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -23,6 +23,9 @@ interface SwipeAction extends Category {
 interface SwipeableRowProps {
   testId: string;
   isEnabled: boolean;
+  /** The action panels are mounted only during a swipe, which keeps rows cheap to scroll. */
+  isSwiping: boolean;
+  onSwipingChange: (isSwiping: boolean) => void;
   /** Revealed on the left by a swipe to the right. */
   leftAction: SwipeAction;
   rightAction: SwipeAction;
@@ -55,13 +58,13 @@ function ActionPanel({ action, side }: { action: SwipeAction; side: 'left' | 'ri
 export function SwipeableRow({
   testId,
   isEnabled,
+  isSwiping,
+  onSwipingChange,
   leftAction,
   rightAction,
   children,
 }: SwipeableRowProps): ReactNode {
   const { haptics } = useServices();
-  // The panels are mounted only during a swipe, which keeps rows cheap to scroll.
-  const [isSwiping, setIsSwiping] = useState(false);
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -79,7 +82,7 @@ export function SwipeableRow({
     .enabled(isEnabled)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => scheduleOnRN(onSwipingChange, true))
     .onUpdate(({ translationX }) => {
       const wasPastThreshold = Math.abs(offsetX.get()) >= TRIGGER_DISTANCE;
       const isPastThreshold = Math.abs(translationX) >= TRIGGER_DISTANCE;
@@ -90,7 +93,7 @@ export function SwipeableRow({
       if (wasReleased) scheduleOnRN(triggerAction, translationX);
       offsetX.set(
         withTiming(0, { duration: RETURN_DURATION_MS }, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiping, false);
+          if (isFinished) scheduleOnRN(onSwipingChange, false);
         }),
       );
     });

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -56,6 +56,7 @@ export const TaskRow = memo(function TaskRow({
   const { reopenTask } = useTaskActions();
   const { isInList, isSelecting, isSelected, toggleSelection } = useRowSelection(task.id);
   const { isCompleting, collapseStyle, measureRow, startCompletion } = useAnimatedCompletion(task);
+  const [isSwiping, setIsSwiping] = useState(false);
   const isOpen = isTaskOpen(task);
   const isActionable = isTaskActionable(task);
 
@@ -64,6 +65,8 @@ export const TaskRow = memo(function TaskRow({
   }
 
   function getSummaryProps(): TouchableProps {
+    // The row follows the pointer, so releasing a swipe could count as a press.
+    if (isSwiping) return {};
     if (isSelecting)
       return {
         role: 'checkbox',
@@ -109,6 +112,8 @@ export const TaskRow = memo(function TaskRow({
       <SwipeableRow
         testId={`swipe-${task.id}`}
         isEnabled={isInList && isActionable && !isSelecting}
+        isSwiping={isSwiping}
+        onSwipingChange={setIsSwiping}
         leftAction={{ ...COMPLETE_SWIPE, onTrigger: startCompletion }}
         rightAction={{ ...DEFER_SWIPE, onTrigger: showDeferSheet }}
       >

@@ -2,8 +2,8 @@ import type { Context } from '@Domain/Contexts/context';
 import { getContextIndex } from '@Domain/Contexts/contextIndex';
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import { compareByPriority, selectAvailableTasks } from '@Domain/Tasks/availability';
-import { getKnownDurationMin } from '@Domain/Tasks/describeTask';
 import type { Task } from '@Domain/Tasks/task';
+import { getKnownDurationMin } from '@Domain/Tasks/timeSlot';
 import type { LocalDate } from '@Domain/Time/localDate';
 
 export interface ContextGroup {

@@ -152,6 +152,18 @@ describe('fields', () => {
     });
   });
 
+  test.each([
+    ['was turned off stays off', '18:00', undefined],
+    ['replanning cleared returns', '10:00', 0],
+  ])('a reminder that %s', (_description, slotStartTime, expectedOffsetMin) => {
+    const fields = {
+      ...createInterval(slotStartTime, '19:00'),
+      recurrence: { startTime: '18:00' },
+    };
+
+    expect(buildFromFields(fields).reminderOffsetMin).toBe(expectedOffsetMin);
+  });
+
   test('an Inbox item continues as a next action', () => {
     expect(buildFromFields({ status: 'inbox' }).status).toBe('next');
   });

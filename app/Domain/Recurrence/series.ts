@@ -1,6 +1,6 @@
 import type { Task, TaskPatch } from '@Domain/Tasks/task';
 import { CLEAR_TIME_SLOT_PATCH, hasTimeSlot } from '@Domain/Tasks/timeSlot';
-import { toInstant, toLocalDate, type Instant } from '@Domain/Time/instant';
+import { toClockTime, toInstant, toLocalDate, type Instant } from '@Domain/Time/instant';
 import { createIntervalFromDuration, getDurationMin } from '@Domain/Time/interval';
 import { addDays, localDateSchema, type LocalDate } from '@Domain/Time/localDate';
 
@@ -35,9 +35,11 @@ export function createOccurrenceSlotPatch(
   const durationMin = hasTimeSlot(task)
     ? getDurationMin(task)
     : (recurrence.durationMin ?? task.estimateMin ?? FALLBACK_DURATION_MIN);
+  // Unscheduling or replanning an instance also clears its reminder, which the series keeps.
+  const isAtSeriesTime = hasTimeSlot(task) && toClockTime(task.start) === recurrence.startTime;
   return {
     ...createIntervalFromDuration(toInstant(date, recurrence.startTime), durationMin),
-    reminderOffsetMin: hasTimeSlot(task) ? task.reminderOffsetMin : 0,
+    reminderOffsetMin: isAtSeriesTime ? task.reminderOffsetMin : (task.reminderOffsetMin ?? 0),
     snoozedUntil: undefined,
   };
 }

@@ -9,9 +9,9 @@ import { updateTask } from './taskCommands';
 
 const MAX_CHECKLIST_ITEM_COUNT = 200;
 
-/** Returns the message for `text` that exceeds `MAX_TITLE_LENGTH`. */
+/** Returns a message if a line of `text` exceeds `MAX_TITLE_LENGTH`. */
 export function validateChecklistText(text: string): string | undefined {
-  return text.length > MAX_TITLE_LENGTH
+  return text.split('\n').some((line) => line.length > MAX_TITLE_LENGTH)
     ? `A step holds up to ${formatCount(MAX_TITLE_LENGTH, 'character')}.`
     : undefined;
 }

@@ -33,6 +33,15 @@ test('a hidden field does not count toward the limit', () => {
   expect(formatLine(SCHEDULED_FIELDS, ['timeSlot'])).toBe('1/2 · 45 min · Budget');
 });
 
+test.each([
+  ['next', 'Budget'],
+  ['inbox', 'Budget · @calls'],
+])('a task with status %s, a project and a context shows "%s"', (status, expectedLine) => {
+  expect(formatLine({ status, projectTitle: 'Budget', contextNames: ['calls'] })).toBe(
+    expectedLine,
+  );
+});
+
 test('names the repeat', () => {
   expect(formatLine({ recurrence: { frequency: 'monthly', interval: 1 }, estimateMin: 20 })).toBe(
     'Monthly · 20 min',

@@ -3,14 +3,13 @@ import type { ColorToken } from '@Constants/theme';
 import { describeRecurrence } from '@Domain/Recurrence/describeRecurrence';
 import type { DateFormatter } from '@Domain/Time/dateFormatter';
 import { formatDuration } from '@Domain/Time/formatDuration';
-import { getDurationMin } from '@Domain/Time/interval';
 import type { LocalDate } from '@Domain/Time/localDate';
 
 import { isTaskDeferred } from './availability';
 import { formatChecklistProgress } from './checklistCommands';
 import type { Task } from './task';
 import { isTaskActionable } from './taskCommands';
-import { hasTimeSlot } from './timeSlot';
+import { getKnownDurationMin, hasTimeSlot } from './timeSlot';
 
 export type MetadataField =
   | 'timeSlot'
@@ -50,11 +49,6 @@ const OMISSION_ORDER: readonly MetadataField[] = [
   'recurrence',
   'deferUntil',
 ];
-
-/** Returns the length of the task's time slot, or else its estimate. */
-export function getKnownDurationMin(task: Task): number | undefined {
-  return hasTimeSlot(task) ? getDurationMin(task) : task.estimateMin;
-}
 
 function describeDates(task: Task, { today, dateFormatter }: DescriptionContext): MetadataPart[] {
   if (!isTaskActionable(task)) return [];
@@ -117,9 +111,11 @@ function describeNotes({ notes, status }: Task): MetadataPart[] {
     : [{ field: 'notes', text: 'Notes', icon: 'document-text-outline' }];
 }
 
-function limitParts(parts: readonly MetadataPart[]): MetadataPart[] {
+function limitParts(task: Task, parts: readonly MetadataPart[]): MetadataPart[] {
   const showsTimeSlot = parts.some((part) => part.field === 'timeSlot');
-  let keptParts = parts;
+  // The project replaces the contexts, except in the Inbox, which shows all that capture parsed.
+  const omitsContexts = task.status !== 'inbox' && parts.some((part) => part.field === 'project');
+  let keptParts = omitsContexts ? parts.filter((part) => part.field !== 'contexts') : parts;
   for (const field of showsTimeSlot ? ['duration', ...OMISSION_ORDER] : OMISSION_ORDER) {
     if (keptParts.length <= MAX_PART_COUNT) break;
     keptParts = keptParts.filter((part) => part.field !== field);
@@ -139,5 +135,5 @@ export function describeTask(
     ...describeWaiting(task, context),
     ...describeProperties(task, context),
   ].filter(isVisible);
-  return parts.length > 0 ? limitParts(parts) : describeNotes(task).filter(isVisible);
+  return parts.length > 0 ? limitParts(task, parts) : describeNotes(task).filter(isVisible);
 }

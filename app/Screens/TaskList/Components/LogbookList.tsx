@@ -14,7 +14,7 @@ export function LogbookList(): ReactNode {
   return (
     <ListLayout
       list="logbook"
-      sections={createDateSections(groupByCompletionDate(tasks, today), dateFormatter)}
+      sections={createDateSections(groupByCompletionDate(tasks, today), today, dateFormatter)}
       totalCount={totalCount}
       onEndReached={loadNextPage}
     />

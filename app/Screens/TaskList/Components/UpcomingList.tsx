@@ -12,5 +12,5 @@ export function UpcomingList(): ReactNode {
   const dateFormatter = useDateFormatter();
   const tasks = useRecords((records) => records.tasks);
   const groups = selectUpcomingGroups(tasks, today);
-  return <ListLayout list="upcoming" sections={createDateSections(groups, dateFormatter)} />;
+  return <ListLayout list="upcoming" sections={createDateSections(groups, today, dateFormatter)} />;
 }
