@@ -12,13 +12,20 @@ export function readDailyTotals(
   routineId: string,
   { startDate, endDate }: DateRange,
 ): DailyTotals {
-  const rows = database.queryRows<{ date: LocalDate; total: number; skip_count: number }>(
-    `SELECT date, TOTAL(value) AS total, SUM(is_skipped) AS skip_count FROM routine_log
-     ${ROUTINE_CONDITION} AND date BETWEEN ? AND ? GROUP BY date`,
+  // One JSON value is several times faster to transfer from SQLite than one row per date.
+  const [result] = database.queryRows<{ totals: string }>(
+    `SELECT json_group_array(json_array(date, total, skip_count)) AS totals FROM (
+       SELECT date, TOTAL(value) AS total, SUM(is_skipped) AS skip_count FROM routine_log
+       ${ROUTINE_CONDITION} AND date BETWEEN ? AND ? GROUP BY date
+     )`,
     [routineId, startDate, endDate],
   );
+  const totals = JSON.parse(result?.totals ?? '[]') as [LocalDate, number, number][];
   return new Map(
-    rows.map((row) => [row.date, { value: roundAmount(row.total), isSkipped: row.skip_count > 0 }]),
+    totals.map(([date, total, skipCount]) => [
+      date,
+      { value: roundAmount(total), isSkipped: skipCount > 0 },
+    ]),
   );
 }
 
