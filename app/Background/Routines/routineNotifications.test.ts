@@ -46,6 +46,16 @@ test('a day that has succeeded has no reminder', async () => {
   expect((await listReminderDates())[0]).toBe('2027-01-12');
 });
 
+test('a delivered reminder is withdrawn when its day succeeds', async () => {
+  await startRuntime();
+  runtime.services.clock.setNow(parseInstant(`${MONDAY}T23:40`));
+
+  runCommand(runtime, createCheckInCommand(runtime.database, 'floss', MONDAY));
+  await runtime.flushBackgroundTasks();
+
+  expect(await runtime.services.notifier.listDelivered()).toEqual([]);
+});
+
 test('marking last Friday done keeps the reminder for today', async () => {
   await startRuntime();
 
@@ -57,6 +67,7 @@ test('marking last Friday done keeps the reminder for today', async () => {
 test('Done on the Monday reminder logs Monday when it is pressed on Tuesday', async () => {
   await startRuntime();
   runtime.services.clock.setNow(parseInstant('2027-01-12T00:15'));
+  await runtime.flushBackgroundTasks();
 
   await runtime.services.notifier.pressNotification(`routineReminder:floss:${MONDAY}`, 'Done');
 

@@ -15,10 +15,12 @@ export function listRoutineNotifications(
 ): LocalNotification[] {
   if (!isPro) return [];
   const today = toLocalDate(now);
-  const range = { startDate: today, endDate: addDays(today, LOOKAHEAD_DAY_COUNT) };
+  // Scoring as of yesterday keeps its unanswered reminder valid after midnight.
+  const yesterday = addDays(today, -1);
+  const range = { startDate: yesterday, endDate: addDays(today, LOOKAHEAD_DAY_COUNT) };
   return selectRoutines(records.routines, { archived: false })
     .filter((routine) => routine.reminderTime !== undefined)
     .flatMap((routine) =>
-      buildRoutineReminders(routine, loadRoutineDays(database, routine, range, today)),
+      buildRoutineReminders(routine, loadRoutineDays(database, routine, range, yesterday)),
     );
 }
