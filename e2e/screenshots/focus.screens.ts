@@ -6,6 +6,9 @@ test('a focus session', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Focus on Draft quarterly budget');
   await saveScreenshots(page, 'focus-setup');
+  await pressControl(page, 'Change task');
+  await saveScreenshots(page, 'focus-task-picker');
+  await pressControl(page, 'Close');
   await pressControl(page, 'Start session');
   await page.clock.fastForward('26:30');
   await saveScreenshots(page, 'focus-break');
@@ -34,7 +37,13 @@ test('focus without history', async ({ page }) => {
   await pressControl(page, 'Browse');
   await saveScreenshots(page, 'focus-tile');
   await pressControl(page, 'Focus');
+  for (let index = 0; index < 5; index += 1) await pressControl(page, 'Increase break');
+  await pressControl(page, 'Increase work');
   await saveScreenshots(page, 'focus-first-use');
   await pressControl(page, 'Stats');
   await saveScreenshots(page, 'focus-stats-empty');
+  await pressControl(page, 'Minimize');
+  await pressControl(page, 'Settings');
+  await pressControl(page, 'Increase cycles');
+  await saveScreenshots(page, 'focus-settings');
 });

@@ -34,7 +34,7 @@ test('the first routine', async ({ page }) => {
   await pressControl(page, 'Browse');
   await pressControl(page, 'Routines');
   await saveScreenshots(page, 'routines-empty');
-  await pressControl(page, 'Add a routine');
+  await pressControl(page, 'New routine');
   await saveScreenshots(page, 'routine-form');
   await pressControl(page, 'Quantity');
   await typeText(page, 'Name', 'Walk around the neighborhood before the first meeting of the day');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
 
@@ -11,6 +11,9 @@ const TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 /** Renders all ten digits per position, so the enclosing view must carry the accessibility label. */
 export function RollingNumber({ value }: { value: number }): ReactNode {
   const { colors } = useTheme();
+  const [initialValue] = useState(value);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (value !== initialValue && !hasChanged) setHasChanged(true);
   return (
     <View aria-hidden>
       <AnimatedRollingNumber
@@ -18,6 +21,8 @@ export function RollingNumber({ value }: { value: number }): ReactNode {
         key={colors.text}
         value={value}
         spinningAnimationConfig={ANIMATION_CONFIG}
+        // By default the first value also rolls in, starting from a blank position.
+        animateToNewValue={hasChanged ? undefined : (digit) => -digit}
         textProps={TEXT_PROPS}
         textStyle={[TYPOGRAPHY.largeTitle, { color: colors.text, fontVariant: ['tabular-nums'] }]}
       />

@@ -68,7 +68,7 @@ export function RoutineDaySheet({ routine, day }: RoutineDaySheetProps): ReactNo
     <>
       <TextPromptSheet
         title={formatLongDate(day.date)}
-        label={`Total for the day, of ${formatAmount(routine, day.target)}`}
+        label={`Total for the day (target: ${formatAmount(routine, day.target)})`}
         initialText={day.value === 0 ? '' : String(day.value)}
         inputMode="decimal"
         validateText={(text) => amountSchema.safeParse(text).error?.issues[0]?.message}

@@ -9,7 +9,7 @@ import type { RoutineSummary } from '@Domain/Routines/routineSummary';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
 import { useRoutineActions } from '@Hooks/useRoutineActions';
 
-export interface RoutineControl {
+interface RoutineControl {
   label: string;
   /** A control without an icon always shows its label. */
   icon?: IconName;

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@Domain/Time/instant';
+import { MINUTE_MS, type Instant } from '@Domain/Time/instant';
 import type { Interval } from '@Domain/Time/interval';
 
 import { isCountingDown, isSessionActive, type FocusPlan, type FocusSession } from './focusSession';
@@ -38,14 +38,18 @@ export function getCurrentPhase(session: FocusSession): FocusPhase | undefined {
   return listRemainingPhases(session)[0];
 }
 
+/** Returns the time at which `session` reaches `offsetMs` if it runs without a pause or skip. */
+export function getInstantAtOffset(session: FocusSession, offsetMs: number): Instant {
+  return session.checkpointAt + offsetMs - session.offsetMs;
+}
+
 /** Returns the current and later phases with their clock times; none while paused or over. */
 export function listScheduledPhases(session: FocusSession): ScheduledPhase[] {
   if (!isCountingDown(session)) return [];
-  const origin = session.checkpointAt - session.offsetMs;
   return listRemainingPhases(session).map((phase) => ({
     ...phase,
-    start: origin + phase.startOffsetMs,
-    end: origin + phase.endOffsetMs,
+    start: getInstantAtOffset(session, phase.startOffsetMs),
+    end: getInstantAtOffset(session, phase.endOffsetMs),
   }));
 }
 

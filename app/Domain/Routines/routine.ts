@@ -36,7 +36,6 @@ export const routineSchema = syncedRecordSchema.extend({
 
 export type Routine = z.infer<typeof routineSchema>;
 export type RoutineType = Routine['type'];
-export type RoutineSchedule = z.infer<typeof routineScheduleSchema>;
 
 /** The fields that the form edits. */
 export type RoutineFields = Pick<

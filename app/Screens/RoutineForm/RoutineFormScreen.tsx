@@ -31,6 +31,7 @@ export function RoutineFormScreen({ route }: ScreenProps<'RoutineForm'>): ReactN
     <Screen
       title={isNew ? 'New routine' : 'Edit routine'}
       dismissButton="close"
+      captureButton="none"
       footer={
         <>
           {Object.values(errors).some(Boolean) && (
@@ -54,7 +55,7 @@ export function RoutineFormScreen({ route }: ScreenProps<'RoutineForm'>): ReactN
             icon={icon}
             color={color}
             title={label}
-            message="Past days keep their results, and so does today once it’s done."
+            message="Changes start today, or tomorrow if today is done. Past days keep their results."
           />
         )}
         <View style={styles.fieldRow}>

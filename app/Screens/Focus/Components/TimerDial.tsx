@@ -84,7 +84,7 @@ export function TimerDial({
 }
 
 const styles = StyleSheet.create({
-  dial: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  dial: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
   ringArea: {
     flexGrow: 1,
     minHeight: MIN_RING_SIZE,

@@ -11,7 +11,7 @@ import {
 } from '@Domain/Time/localDate';
 import { useDateFormatter, useLocalePreferences, useToday } from '@Hooks/useTime';
 
-export interface PeriodSelection {
+interface PeriodSelection {
   unit: 'week' | 'month';
   /** 0 is the current week or month, and -1 the previous one. */
   offset: number;
