@@ -55,6 +55,13 @@ test('area and context screens', async ({ page }) => {
   await pressAndSave(page, 'Back', 'contexts');
 });
 
+test('200 projects', async ({ page }) => {
+  await openBrowse(page, { scenario: 'large' });
+  await pressAndSave(page, 'See all', 'projects-large');
+  await pressAndSave(page, /, Next: /, 'project-large');
+  await pressAndSave(page, 'Delete project', 'project-delete');
+});
+
 test('empty projects, areas and contexts', async ({ page }) => {
   await openBrowse(page, { scenario: 'empty', entitlement: 'none' });
   await pressAndSave(page, 'See all', 'projects-empty');

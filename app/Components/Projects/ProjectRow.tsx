@@ -14,6 +14,7 @@ import {
 import { isProjectOpen, isProjectOverdue } from '@Domain/Projects/project';
 import {
   calculateProgress,
+  isClosedWithOpenTasks,
   needsNextAction,
   type ProjectSummary,
 } from '@Domain/Projects/projectSummary';
@@ -68,7 +69,9 @@ export const ProjectRow = memo(function ProjectRow(summary: ProjectSummary): Rea
         </View>
         <AppText
           variant="caption"
-          color={needsNextAction(summary) ? 'warning' : 'textSecondary'}
+          color={
+            needsNextAction(summary) || isClosedWithOpenTasks(summary) ? 'warning' : 'textSecondary'
+          }
           numberOfLines={1}
         >
           {description}

@@ -10,4 +10,4 @@ export const PROJECT_DRAWING: Drawing = {
   badgeIcon: 'flag',
 };
 
-export const COVERED_PROJECTS_DRAWING: Drawing = { ...PROJECT_DRAWING, badgeIcon: 'flash' };
+export const NEXT_ACTION_DRAWING: Drawing = { ...PROJECT_DRAWING, badgeIcon: 'flash' };

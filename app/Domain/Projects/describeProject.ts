@@ -1,11 +1,12 @@
 import type { Category } from '@Constants/categories';
 import { isTaskDeferred } from '@Domain/Tasks/availability';
+import { formatCount } from '@Domain/Text/formatCount';
 import type { DateFormatter } from '@Domain/Time/dateFormatter';
 import { toLocalDate } from '@Domain/Time/instant';
 import type { LocalDate } from '@Domain/Time/localDate';
 
 import type { Project, ProjectStatus } from './project';
-import type { ProjectSummary } from './projectSummary';
+import { isClosedWithOpenTasks, type ProjectSummary } from './projectSummary';
 
 export const PROJECT_STATUS_CATEGORIES = {
   active: { label: 'Active', icon: 'play-circle', color: 'accentText' },
@@ -25,10 +26,13 @@ export function describeProjectStatus(
 
 /** Returns the line below a project's title in a list. */
 export function describeProject(
-  { project, nextAction }: ProjectSummary,
+  summary: ProjectSummary,
   today: LocalDate,
   dateFormatter: DateFormatter,
 ): string {
+  const { project, nextAction, remainingCount } = summary;
+  if (isClosedWithOpenTasks(summary))
+    return `${PROJECT_STATUS_CATEGORIES[project.status].label}, but has ${formatCount(remainingCount, 'open task')}`;
   if (project.status !== 'active') return describeProjectStatus(project, dateFormatter);
   if (!nextAction) return 'Needs a next action';
   if (nextAction.status === 'waiting') return `Waiting: ${nextAction.title}`;

@@ -2,15 +2,20 @@ import type { Area } from '@Domain/Areas/area';
 import { selectAreas } from '@Domain/Areas/areaContents';
 import { getArea } from '@Domain/Areas/getTaskArea';
 import type { OpenRecords } from '@Domain/Records/openRecords';
+import { compareByOrder } from '@Domain/Records/order';
 
-import { isProjectOpen } from './project';
+import { isProjectOpen, type Project } from './project';
 import { needsNextAction, type ProjectSummary } from './projectSummary';
 
 export type ProjectFilter = 'active' | 'withoutNextAction' | 'onHold' | 'closed';
 
-export interface ProjectGroup {
+interface ProjectGroup {
   area: Area | undefined;
   summaries: ProjectSummary[];
+}
+
+export function selectAllProjects(projects: OpenRecords['projects']): Project[] {
+  return [...projects.values()].sort(compareByOrder);
 }
 
 /** Each list keeps the order of `summaries`, except `closed`, which has the most recent first. */

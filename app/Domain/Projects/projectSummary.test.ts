@@ -17,7 +17,6 @@ function summarizeProject(projectFields, taskFields, completedCount = 0) {
   );
   const sources = {
     tasks: indexById(tasks),
-    projects: indexById([project]),
     completedCounts: new Map([[project.id, completedCount]]),
   };
   return summarizeProjects([project], sources, TODAY)[0];
@@ -31,6 +30,7 @@ test.each([
   [{ isSequential: true }, { status: 'waiting' }, 'Waiting: First'],
   [{ isSequential: true }, { status: 'someday' }, 'Next: Second'],
   [{ status: 'onHold' }, {}, 'On hold'],
+  [{ status: 'completed' }, {}, 'Completed, but has 2 open tasks'],
 ])('project %j whose first task has %j reads "%s"', (projectFields, firstFields, expectedText) => {
   const summary = summarizeProject(projectFields, [
     { title: 'First', ...firstFields },

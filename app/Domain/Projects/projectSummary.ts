@@ -3,7 +3,7 @@ import type { Task } from '@Domain/Tasks/task';
 import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import type { LocalDate } from '@Domain/Time/localDate';
 
-import type { Project } from './project';
+import { isProjectOpen, type Project } from './project';
 import { findNextAction } from './projectTasks';
 
 export interface ProjectSummary {
@@ -38,6 +38,11 @@ export function summarizeProjects(
 
 export function needsNextAction({ project, nextAction }: ProjectSummary): boolean {
   return project.status === 'active' && nextAction === undefined;
+}
+
+/** Reopening, restoring or syncing a task can put it in a closed project, where it is unavailable. */
+export function isClosedWithOpenTasks({ project, remainingCount }: ProjectSummary): boolean {
+  return !isProjectOpen(project) && remainingCount > 0;
 }
 
 /** Returns the completed fraction of the project's tasks, from 0 to 1. */

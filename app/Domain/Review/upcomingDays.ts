@@ -1,4 +1,5 @@
 import type { DayAgenda } from '@Domain/Agenda/dayAgenda';
+import { isProjectOpen } from '@Domain/Projects/project';
 import type { ProjectSummary } from '@Domain/Projects/projectSummary';
 
 export interface UpcomingDay extends DayAgenda {
@@ -22,7 +23,9 @@ export function buildUpcomingDays(
   return agendas
     .map((agenda) => ({
       ...agenda,
-      dueProjects: summaries.filter(({ project }) => project.due === agenda.date),
+      dueProjects: summaries.filter(
+        ({ project }) => project.due === agenda.date && isProjectOpen(project),
+      ),
     }))
     .filter((day) => countDayItems(day) > 0);
 }

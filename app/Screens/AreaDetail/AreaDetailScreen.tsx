@@ -29,7 +29,7 @@ const EMPTY_STATE = (
   <EmptyState
     drawing={PLANT_DRAWING}
     title="Room to grow"
-    message="Start a project here, or add a single action below."
+    message="Start a project, or add an action below."
   />
 );
 

@@ -41,7 +41,7 @@ export function AreasScreen(): ReactNode {
           <EmptyState
             drawing={LAYERS_DRAWING}
             title="No areas yet"
-            message="Areas are the parts of life you look after, like Work, Home or Health. They group your projects."
+            message="Group your projects by the parts of life you look after, like Work, Home or Health."
           />
         }
       />

@@ -9,8 +9,11 @@ import { GroupedList } from '@Components/Layout/GroupedList';
 import { Screen } from '@Components/Layout/Screen';
 import { ProjectRow } from '@Components/Projects/ProjectRow';
 import { useProjectFormOpener } from '@Components/Projects/useProjectFormOpener';
-import { splitProjectsByFilter, type ProjectFilter } from '@Domain/Projects/projectLists';
-import { compareByOrder } from '@Domain/Records/order';
+import {
+  selectAllProjects,
+  splitProjectsByFilter,
+  type ProjectFilter,
+} from '@Domain/Projects/projectLists';
 import { FREE_ACTIVE_PROJECT_LIMIT } from '@Domain/Subscription/projectLimit';
 import { useIsPro } from '@Hooks/useIsPro';
 import { useProjectSummaries } from '@Hooks/useProjectSummaries';
@@ -25,7 +28,7 @@ export function ProjectsScreen(): ReactNode {
   const openProjectForm = useProjectFormOpener();
   const [selectedFilter, setSelectedFilter] = useState<ProjectFilter>('active');
   const projects = useRecords((records) => records.projects);
-  const sortedProjects = useMemo(() => [...projects.values()].sort(compareByOrder), [projects]);
+  const sortedProjects = useMemo(() => selectAllProjects(projects), [projects]);
   const summariesByFilter = splitProjectsByFilter(useProjectSummaries(sortedProjects));
   const sections = useProjectSections(summariesByFilter[selectedFilter], selectedFilter);
 

@@ -1,5 +1,5 @@
 import type { Drawing } from '@Components/Feedback/Illustration';
-import { COVERED_PROJECTS_DRAWING, PROJECT_DRAWING } from '@Components/Projects/drawings';
+import { NEXT_ACTION_DRAWING, PROJECT_DRAWING } from '@Components/Projects/drawings';
 import type { ProjectFilter } from '@Domain/Projects/projectLists';
 
 export const FILTER_OPTIONS: readonly { filter: ProjectFilter; label: string }[] = [
@@ -19,7 +19,7 @@ export const EMPTY_STATES: Record<
     message: 'Anything that takes more than one step is a project, like a trip or a move.',
   },
   withoutNextAction: {
-    drawing: COVERED_PROJECTS_DRAWING,
+    drawing: NEXT_ACTION_DRAWING,
     title: 'Nothing is stuck',
     message: 'An active project shows here when it runs out of actions.',
   },

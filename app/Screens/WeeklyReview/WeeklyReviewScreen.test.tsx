@@ -43,7 +43,7 @@ test.each([
     [/^Check Waiting For/, 'Follow up: Kayak', 'Tomorrow'],
     { followUpDate: '2027-03-11' },
   ],
-  ['someday', [/^Revisit Someday/, 'Start: Kayak'], { status: 'next' }],
+  ['someday', [/^Revisit Someday/, 'Activate Kayak'], { status: 'next' }],
 ])('acts on a %s item inside its step', async (status, labels, expectedFields) => {
   const { readRecords } = await openReview({
     records: { task: [createTask({ title: 'Kayak', status })] },

@@ -13,14 +13,14 @@ import { useReviewFlow } from './hooks/useReviewFlow';
 import { useReviewItems } from './hooks/useReviewItems';
 
 export function WeeklyReviewScreen(): ReactNode {
-  const { page, showPage, isLastStep, completeStep } = useReviewFlow();
+  const { page, showPage, isLastStep, completeStep, closeReview } = useReviewFlow();
   const items = useReviewItems();
   if (page === 'checklist')
     return <ReviewChecklist itemCounts={items.itemCounts} onOpenStep={showPage} />;
-  if (page === 'summary') return <ReviewSummary />;
+  if (page === 'summary') return <ReviewSummary onDone={closeReview} />;
 
   function renderStep(step: ReviewStep): ReactNode {
-    if (step === 'projects') return <ProjectsStep summaries={items.activeProjects} />;
+    if (step === 'projects') return <ProjectsStep summaries={items.projectSummaries} />;
     if (step === 'calendar')
       return <CalendarStep days={items.upcomingDays} calendarStatus={items.calendarStatus} />;
     return <TasksStep key={step} step={step} tasks={items.tasksByStep[step]} />;

@@ -1,11 +1,10 @@
 import { CALENDAR_DRAWING, INBOX_DRAWING } from '@Components/Feedback/drawings';
 import type { Drawing } from '@Components/Feedback/Illustration';
 import { EMPTY_STATES } from '@Components/Lists/emptyStates';
-import { COVERED_PROJECTS_DRAWING } from '@Components/Projects/drawings';
+import { NEXT_ACTION_DRAWING } from '@Components/Projects/drawings';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import type { ReviewStep } from '@Domain/Review/reviewProgress';
 import { formatCount } from '@Domain/Text/formatCount';
-
 
 interface StepDefinition extends Category {
   instruction: string;
@@ -17,7 +16,7 @@ export const STEP_DEFINITIONS: Record<ReviewStep, StepDefinition> = {
   inbox: {
     ...CATEGORIES.inbox,
     label: 'Empty your Inbox',
-    instruction: 'Decide what each item is and where it belongs.',
+    instruction: 'Decide where each item belongs.',
     describeItemCount: (itemCount) => `${formatCount(itemCount, 'item')} to clarify`,
     emptyState: {
       drawing: INBOX_DRAWING,
@@ -28,10 +27,10 @@ export const STEP_DEFINITIONS: Record<ReviewStep, StepDefinition> = {
   projects: {
     ...CATEGORIES.project,
     label: 'Get projects moving',
-    instruction: 'Give each a next action, put it on hold, or finish it.',
+    instruction: 'Give each one a next action.',
     describeItemCount: (itemCount) => `${formatCount(itemCount, 'project')} without a next action`,
     emptyState: {
-      drawing: COVERED_PROJECTS_DRAWING,
+      drawing: NEXT_ACTION_DRAWING,
       title: 'Nothing is stuck',
       message: 'No active project is missing its next action.',
     },
@@ -62,7 +61,7 @@ export const STEP_DEFINITIONS: Record<ReviewStep, StepDefinition> = {
     ...CATEGORIES.event,
     color: 'routine',
     label: 'Look at next week',
-    instruction: 'Capture anything that you need to prepare.',
+    instruction: 'Capture what you need to prepare.',
     describeItemCount: (itemCount) => `${formatCount(itemCount, 'thing')} coming up`,
     emptyState: {
       drawing: CALENDAR_DRAWING,

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { IconBadge } from '@Components/Base/IconBadge';
 import { ListGroup } from '@Components/Base/ListGroup';
+import { ListRow } from '@Components/Base/ListRow';
 import { SectionHeader } from '@Components/Base/SectionHeader';
 import { NameInput } from '@Components/Form/NameInput';
 import { DetailHeading } from '@Components/Layout/DetailHeading';
@@ -16,12 +17,15 @@ import { useProjectSummaries } from '@Hooks/useProjectSummaries';
 import { useRecords } from '@Hooks/useRecords';
 import { useReorderAction } from '@Hooks/useReorderAction';
 
-/** The area's editable name and its projects. */
+const PAGE_SIZE = 15;
+
+/** The area's editable name and its projects, which are paged because a header is not virtualized. */
 export function AreaHeader({ area, contents }: { area: Area; contents: AreaContents }): ReactNode {
   const executeCommand = useCommand();
   const createReorderAction = useReorderAction('projects');
   const areas = useRecords((records) => records.areas);
   const summaries = useProjectSummaries(contents.projects);
+  const [maxRowCount, setMaxRowCount] = useState(PAGE_SIZE);
 
   function saveTitle(title: string): boolean {
     return executeCommand((records) => renameArea(area.id, title, records.areas)) !== undefined;
@@ -41,9 +45,18 @@ export function AreaHeader({ area, contents }: { area: Area; contents: AreaConte
       </DetailHeading>
       <SectionHeader title="Projects" action={createReorderAction(area.title, contents.projects)} />
       <ListGroup>
-        {summaries.map((summary) => (
+        {summaries.slice(0, maxRowCount).map((summary) => (
           <ProjectRow key={summary.project.id} {...summary} />
         ))}
+        {summaries.length > maxRowCount && (
+          <ListRow
+            title="Show more"
+            icon="ellipsis-horizontal"
+            value={String(summaries.length - maxRowCount)}
+            trailing={null}
+            onPress={() => setMaxRowCount(maxRowCount + PAGE_SIZE)}
+          />
+        )}
         <NewProjectRow areaId={area.id} />
       </ListGroup>
     </>

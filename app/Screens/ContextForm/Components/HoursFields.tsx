@@ -34,7 +34,7 @@ export function HoursFields({ hours, onChange }: HoursFieldsProps): ReactNode {
       <ListGroup>
         <SwitchRow
           title="Only at certain hours"
-          subtitle={`${isPro ? '' : 'With Pro, '}Plan Your Day keeps these tasks inside them.`}
+          subtitle={isPro ? 'For Plan Your Day' : 'For Plan Your Day, with Pro'}
           icon={isPro ? 'time-outline' : 'lock-closed-outline'}
           isOn={hours !== undefined}
           onChange={(isOn) => (isOn ? updateHours({}) : onChange(undefined))}

@@ -26,7 +26,7 @@ export function ProjectBanner({ summary, onAddAction }: ProjectBannerProps): Rea
         <Banner
           {...PROJECT_STATUS_CATEGORIES[project.status]}
           title={describeProjectStatus(project, dateFormatter)}
-          message={isOnHold ? 'Its actions stay out of Next Actions.' : undefined}
+          message={isOnHold ? 'Hidden from Next Actions' : undefined}
           action={{ label: isOnHold ? 'Resume' : 'Reopen', onPress: () => changeStatus('active') }}
         />
       </View>
@@ -53,4 +53,4 @@ export function ProjectBanner({ summary, onAddAction }: ProjectBannerProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ banners: { gap: SPACING.sm, marginTop: SPACING.md } });
+const styles = StyleSheet.create({ banners: { gap: SPACING.sm, marginTop: SPACING.sm } });

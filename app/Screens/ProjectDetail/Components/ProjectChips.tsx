@@ -67,32 +67,31 @@ export function ProjectChips({ project }: { project: Project }): ReactNode {
   );
 
   return (
-    <ChipRow>
+    <ChipRow isScrollable>
       <Chip
         label={status.label}
         aria-label={`Status, ${status.label}`}
         icon={status.icon}
-        trailingIcon="chevron-down"
         tint={status.color}
         onPress={() => showSheet(statusSheet)}
+      />
+      <Chip
+        label={project.due ? `Due ${formatInlineDate(project.due)}` : 'Due date'}
+        icon="calendar-clear-outline"
+        tint={isProjectOverdue(project, today) ? 'danger' : undefined}
+        onPress={() => showSheet(dueSheet)}
+      />
+      <Chip
+        label={area?.title ?? 'Area'}
+        aria-label={`Area, ${area?.title ?? 'None'}`}
+        icon="layers-outline"
+        onPress={() => showSheet(areaSheet)}
       />
       <Chip
         label={actionOrder.label}
         aria-label={`Order of actions, ${actionOrder.label}`}
         icon={actionOrder.icon}
         onPress={() => showSheet(actionOrderSheet)}
-      />
-      <Chip
-        label={area?.title ?? 'Add area'}
-        aria-label={`Area, ${area?.title ?? 'None'}`}
-        icon="layers-outline"
-        onPress={() => showSheet(areaSheet)}
-      />
-      <Chip
-        label={project.due ? `Due ${formatInlineDate(project.due)}` : 'Add due date'}
-        icon="calendar-clear-outline"
-        tint={isProjectOverdue(project, today) ? 'danger' : undefined}
-        onPress={() => showSheet(dueSheet)}
       />
     </ChipRow>
   );

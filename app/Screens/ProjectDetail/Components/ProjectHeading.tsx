@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@Components/Base/Icon';
 import { ProgressRing } from '@Components/Base/ProgressRing';
@@ -7,10 +8,13 @@ import { NotesInput } from '@Components/Form/NotesInput';
 import { DetailHeading } from '@Components/Layout/DetailHeading';
 import { useProjectActions } from '@Components/Projects/useProjectActions';
 import { CATEGORIES } from '@Constants/categories';
+import { SPACING } from '@Constants/theme';
 import { describeProgress } from '@Domain/Projects/describeProject';
 import { validateProjectTitle } from '@Domain/Projects/projectCommands';
 import { calculateProgress, type ProjectSummary } from '@Domain/Projects/projectSummary';
 import { useRecords } from '@Hooks/useRecords';
+
+import { ProjectChips } from './ProjectChips';
 
 export function ProjectHeading({ summary }: { summary: ProjectSummary }): ReactNode {
   const { project } = summary;
@@ -37,7 +41,12 @@ export function ProjectHeading({ summary }: { summary: ProjectSummary }): ReactN
           onSave={(title) => updateFields({ title })}
         />
       </DetailHeading>
-      <NotesInput notes={project.notes} onSave={(notes) => updateFields({ notes })} />
+      <ProjectChips project={project} />
+      <View style={styles.notes}>
+        <NotesInput notes={project.notes} onSave={(notes) => updateFields({ notes })} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ notes: { marginTop: SPACING.md } });

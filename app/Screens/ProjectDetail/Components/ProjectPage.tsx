@@ -12,7 +12,6 @@ import { isProjectOpen } from '@Domain/Projects/project';
 import type { ProjectSummary } from '@Domain/Projects/projectSummary';
 
 import { ProjectBanner } from './ProjectBanner';
-import { ProjectChips } from './ProjectChips';
 import { ProjectHeading } from './ProjectHeading';
 import { useCompletedSection } from '../hooks/useCompletedSection';
 import { useOpenTaskSections } from '../hooks/useOpenTaskSections';
@@ -42,7 +41,6 @@ export function ProjectPage({ summary }: { summary: ProjectSummary }): ReactNode
         header={
           <>
             <ProjectHeading summary={summary} />
-            <ProjectChips project={project} />
             <ProjectBanner summary={summary} onAddAction={() => addFieldRef.current?.focus()} />
           </>
         }

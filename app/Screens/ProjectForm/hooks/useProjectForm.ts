@@ -35,8 +35,9 @@ export function useProjectForm(
   const markSaved = useDiscardConfirmation(`${draft.title}${draft.firstAction}`.trim() !== '');
 
   const saveProject = useSingleSubmit(() => {
-    const commit = executeCommand((records, commandContext) =>
-      addProject(draft, records, commandContext),
+    const commit = executeCommand(
+      (records, commandContext) => addProject(draft, records, commandContext),
+      'Project created',
     );
     const project = commit?.changes.find((change) => change.type === 'project')?.record;
     if (!project) return false;

@@ -23,8 +23,8 @@ interface ReorderListProps {
 }
 
 /**
- * Mounts only the rows near the viewport. Rows are positioned by transform, because a change of
- * their order in the view tree would cancel the gesture of the dragged one.
+ * Mounts only the rows near the viewport. They have equal heights and are positioned by
+ * transform, so a drag moves them on the UI thread without a layout pass.
  */
 export function ReorderList({
   items,
@@ -50,7 +50,6 @@ export function ReorderList({
   });
 
   function previewMove(move: Move): void {
-    if (move.targetIndex === pendingMove?.targetIndex) return;
     haptics.playSelection();
     setPendingMove(move);
   }

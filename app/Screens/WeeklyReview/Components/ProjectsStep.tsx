@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@Components/Feedback/EmptyState';
 import { GroupedList, type ListSection } from '@Components/Layout/GroupedList';
 import { ProjectRow } from '@Components/Projects/ProjectRow';
-import { needsNextAction, type ProjectSummary } from '@Domain/Projects/projectSummary';
+import {
+  isClosedWithOpenTasks,
+  needsNextAction,
+  type ProjectSummary,
+} from '@Domain/Projects/projectSummary';
 
 import { STEP_DEFINITIONS } from '../stepDefinitions';
 import { ProjectDecisions } from './ProjectDecisions';
@@ -18,9 +22,14 @@ export function ProjectsStep({ summaries }: { summaries: readonly ProjectSummary
     <GroupedList
       sections={[
         createSection('Stuck', summaries.filter(needsNextAction)),
+        createSection('Finished, with loose ends', summaries.filter(isClosedWithOpenTasks)),
         createSection(
           'Moving',
-          summaries.filter((summary) => !needsNextAction(summary)),
+          summaries.filter(({ project, nextAction }) => project.status === 'active' && nextAction),
+        ),
+        createSection(
+          'On hold',
+          summaries.filter(({ project }) => project.status === 'onHold'),
         ),
       ]}
       getItemKey={(summary) => summary.project.id}

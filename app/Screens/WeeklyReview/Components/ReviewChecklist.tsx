@@ -54,7 +54,7 @@ export function ReviewChecklist({ itemCounts, onOpenStep }: ReviewChecklistProps
         <ReviewStatusCard />
         <ListGroup>{REVIEW_STEPS.map(renderRow)}</ListGroup>
         <AppText variant="caption" color="textSecondary" isCentered>
-          Stop whenever you like. Your progress is kept for a week.
+          Stop any time. Your progress is kept for a week.
         </AppText>
       </ScreenScrollView>
     </Screen>

@@ -6,15 +6,13 @@ import { SuccessView } from '@Components/Feedback/SuccessView';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
 import { summarizeWeek } from '@Domain/Review/weekSummary';
-import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useRecords } from '@Hooks/useRecords';
 import { useReviewStatus } from '@Hooks/useReviewStatus';
 import { useDateFormatter, useToday } from '@Hooks/useTime';
 
 import { CompletionChart } from './CompletionChart';
 
-export function ReviewSummary(): ReactNode {
-  const navigation = useAppNavigation();
+export function ReviewSummary({ onDone }: { onDone: () => void }): ReactNode {
   const { dueDate } = useReviewStatus();
   const { formatLongDate } = useDateFormatter();
   const records = useRecords((currentRecords) => currentRecords);
@@ -27,7 +25,7 @@ export function ReviewSummary(): ReactNode {
     <Screen
       title="Weekly Review"
       dismissButton="close"
-      footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+      footer={<Button label="Done" onPress={onDone} />}
     >
       <ScreenScrollView>
         <SuccessView

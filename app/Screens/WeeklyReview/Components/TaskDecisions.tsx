@@ -1,36 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from '@Components/Base/Chip';
+import { IconButton } from '@Components/Base/IconButton';
 import { DateSheet } from '@Components/Pickers/DateSheet';
+import { ActivateButton } from '@Components/Tasks/ActivateButton';
 import { useSheet } from '@Contexts/SheetContext';
 import type { Task } from '@Domain/Tasks/task';
-import { setTaskStatus } from '@Domain/Tasks/taskCommands';
-import { quoteTitle } from '@Domain/Text/quoteTitle';
 import { useTaskActions } from '@Hooks/useTaskActions';
 
 import { DecisionRow } from './DecisionRow';
-
-function ActivateChip({ task, label }: { task: Task; label: string }): ReactNode {
-  const { executeTaskCommand } = useTaskActions();
-
-  function activateTask(): void {
-    executeTaskCommand(
-      task.id,
-      (current, now) => setTaskStatus(current, 'next', now),
-      `${quoteTitle(task.title)} is now a next action`,
-    );
-  }
-
-  return (
-    <Chip
-      label={label}
-      aria-label={`${label}: ${task.title}`}
-      icon="flash"
-      tint="accentText"
-      onPress={activateTask}
-    />
-  );
-}
 
 export function WaitingDecisions({ task }: { task: Task }): ReactNode {
   const { showSheet } = useSheet();
@@ -47,11 +25,10 @@ export function WaitingDecisions({ task }: { task: Task }): ReactNode {
       <Chip
         label="Follow up"
         aria-label={`Follow up: ${task.title}`}
-        icon="alarm"
         tint="focus"
         onPress={() => showSheet(followUpSheet)}
       />
-      <ActivateChip task={task} label="Do it myself" />
+      <ActivateButton task={task} label="Do it myself" />
     </DecisionRow>
   );
 }
@@ -59,15 +36,15 @@ export function WaitingDecisions({ task }: { task: Task }): ReactNode {
 export function SomedayDecisions({ task }: { task: Task }): ReactNode {
   const { trashTask } = useTaskActions();
   return (
-    <DecisionRow>
-      <ActivateChip task={task} label="Start" />
-      <Chip
-        label="Let go"
-        aria-label={`Let go: ${task.title}`}
-        icon="trash"
-        tint="danger"
+    <>
+      <ActivateButton task={task} />
+      <IconButton
+        icon="trash-outline"
+        label={`Delete ${task.title}`}
+        color="textSecondary"
+        backgroundColor="none"
         onPress={() => trashTask(task)}
       />
-    </DecisionRow>
+    </>
   );
 }

@@ -16,7 +16,7 @@ type TaskStep = keyof ReviewItems['tasksByStep'];
 const ROW_OPTIONS: Record<TaskStep, TaskRowOptions> = {
   inbox: { Accessory: ClarifyButton },
   waiting: { Footer: WaitingDecisions },
-  someday: { Footer: SomedayDecisions },
+  someday: { Accessory: SomedayDecisions },
 };
 
 export function TasksStep({ step, tasks }: { step: TaskStep; tasks: readonly Task[] }): ReactNode {

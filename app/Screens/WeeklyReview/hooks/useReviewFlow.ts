@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { completeReviewStep, findNextStep, type ReviewStep } from '@Domain/Review/reviewProgress';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCommand } from '@Hooks/useCommand';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { useReviewStatus } from '@Hooks/useReviewStatus';
-
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 type ReviewPage = 'checklist' | ReviewStep | 'summary';
 
@@ -16,20 +16,21 @@ interface ReviewFlow {
   isLastStep: (step: ReviewStep) => boolean;
   /** Saves `step` as done, and shows the next pending step or the summary. */
   completeStep: (step: ReviewStep) => void;
+  closeReview: () => void;
 }
 
+/** Every page has its main button at the same position, so the second tap of a double tap is ignored. */
 export function useReviewFlow(): ReviewFlow {
+  const navigation = useAppNavigation();
   const executeCommand = useCommand();
   const { pendingSteps } = useReviewStatus();
+  const { recordTap, isDoubleTap } = useDoubleTapGuard();
   const [page, setPage] = useState<ReviewPage>('checklist');
-  const hasJustChangedPage = useRef(false);
   const isOnStep = page !== 'checklist' && page !== 'summary';
   useHardwareBack(useIsFocused() && isOnStep, () => setPage('checklist'));
 
-  // Each page has its main button at the same position, so a double tap would skip a step.
   function showPage(newPage: ReviewPage): void {
-    hasJustChangedPage.current = true;
-    setTimeout(() => (hasJustChangedPage.current = false), DOUBLE_TAP_INTERVAL_MS);
+    recordTap();
     setPage(newPage);
   }
 
@@ -38,11 +39,14 @@ export function useReviewFlow(): ReviewFlow {
     showPage,
     isLastStep: (step) => findNextStep(pendingSteps, step) === undefined,
     completeStep(step) {
-      if (hasJustChangedPage.current) return;
+      if (isDoubleTap()) return;
       const commit = executeCommand(({ reviewRuns }, commandContext) =>
         completeReviewStep(step, reviewRuns, commandContext),
       );
       if (commit) showPage(findNextStep(pendingSteps, step) ?? 'summary');
+    },
+    closeReview() {
+      if (!isDoubleTap()) navigation.goBack();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { selectAllProjects } from '@Domain/Projects/projectLists';
 import { needsNextAction, type ProjectSummary } from '@Domain/Projects/projectSummary';
-import { selectActiveProjects } from '@Domain/Projects/selectOpenProjects';
 import type { ReviewStep } from '@Domain/Review/reviewProgress';
 import { getUpcomingWeekRange } from '@Domain/Review/reviewSchedule';
 import { buildUpcomingDays, countDayItems, type UpcomingDay } from '@Domain/Review/upcomingDays';
@@ -15,7 +15,7 @@ import { useToday } from '@Hooks/useTime';
 
 export interface ReviewItems {
   tasksByStep: Record<'inbox' | 'waiting' | 'someday', Task[]>;
-  activeProjects: ProjectSummary[];
+  projectSummaries: ProjectSummary[];
   upcomingDays: UpcomingDay[];
   calendarStatus: CalendarStatus;
   itemCounts: Record<ReviewStep, number>;
@@ -25,8 +25,8 @@ export interface ReviewItems {
 export function useReviewItems(): ReviewItems {
   const tasks = useRecords((records) => records.tasks);
   const projects = useRecords((records) => records.projects);
-  const activeProjects = useProjectSummaries(
-    useMemo(() => selectActiveProjects(projects), [projects]),
+  const projectSummaries = useProjectSummaries(
+    useMemo(() => selectAllProjects(projects), [projects]),
   );
   const { agendas, calendarStatus } = useDayAgendas(getUpcomingWeekRange(useToday()));
 
@@ -34,19 +34,19 @@ export function useReviewItems(): ReviewItems {
     const inbox = selectTasksByStatus(tasks, 'inbox');
     const waiting = selectTasksByStatus(tasks, 'waiting');
     const someday = selectTasksByStatus(tasks, 'someday');
-    const upcomingDays = buildUpcomingDays(agendas, activeProjects);
+    const upcomingDays = buildUpcomingDays(agendas, projectSummaries);
     return {
       tasksByStep: { inbox, waiting, someday },
-      activeProjects,
+      projectSummaries,
       upcomingDays,
       calendarStatus,
       itemCounts: {
         inbox: inbox.length,
-        projects: activeProjects.filter(needsNextAction).length,
+        projects: projectSummaries.filter(needsNextAction).length,
         waiting: waiting.length,
         someday: someday.length,
         calendar: upcomingDays.reduce((itemCount, day) => itemCount + countDayItems(day), 0),
       },
     };
-  }, [tasks, activeProjects, agendas, calendarStatus]);
+  }, [tasks, projectSummaries, agendas, calendarStatus]);
 }
