@@ -1,4 +1,4 @@
-import { unparse } from 'papaparse';
+import Papa from 'papaparse';
 
 import { getTaskArea } from '@Domain/Areas/getTaskArea';
 import { resolveContexts } from '@Domain/Contexts/contextIndex';
@@ -56,7 +56,7 @@ export function formatTaskCsv(tasks: readonly Task[], records: RelatedRecords): 
   const rows = [...openTasks, ...completedTasks].map((task) =>
     getters.map((getCell) => getCell(task, records)),
   );
-  const csv = unparse([Object.keys(CELL_GETTERS), ...rows], {
+  const csv = Papa.unparse([Object.keys(CELL_GETTERS), ...rows], {
     quotes: true,
     escapeFormulae: FORMULA_START,
   });

@@ -6,7 +6,7 @@ import { parseDateText } from './parseDateText';
 import type { SourceDate } from './sourceDate';
 
 /** What the rows of one file share. */
-export interface CsvLayout {
+interface CsvLayout {
   /** The position of each of the format's columns, or -1 if the file lacks it. */
   columnIndexes: ReadonlyMap<string, number>;
   /** Unset if neither the user nor the file's own dates decide it. */

@@ -1,6 +1,6 @@
 import { UserFacingError } from '@Domain/Errors/userFacingError';
 
-export type ImportFileErrorCode =
+type ImportFileErrorCode =
   | 'tooLarge'
   | 'archive'
   | 'encoding'

@@ -1,4 +1,4 @@
-import { parse, type ParseResult } from 'papaparse';
+import Papa, { type ParseResult } from 'papaparse';
 
 import type { DateOrder } from '@Domain/Time/dateFormatter';
 
@@ -6,7 +6,7 @@ import { CsvRow } from './csvRow';
 import { ImportFileError } from './importFileError';
 import { parseDateText } from './parseDateText';
 
-export interface CsvFormat<Column extends string = string> {
+interface CsvFormat<Column extends string = string> {
   /** A row that has all of these is the format's header. */
   requiredColumns: readonly Column[];
   optionalColumns: readonly Column[];
@@ -35,12 +35,12 @@ function findColumnIndex(headerCells: readonly string[], column: string): number
 }
 
 function parseTable(text: string, delimiter: string, format: CsvFormat): CsvTable | undefined {
-  const { data } = parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), { delimiter });
+  const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), { delimiter });
   const headerIndex = data.findIndex((cells) =>
     format.requiredColumns.every((column) => findColumnIndex(cells, column) >= 0),
   );
   const headerCells = data[headerIndex];
-  return headerCells && { ...parse<string[]>(text, { delimiter }), headerIndex, headerCells };
+  return headerCells && { ...Papa.parse<string[]>(text, { delimiter }), headerIndex, headerCells };
 }
 
 /** If a plain and a spaced delimiter both fit the header, the wrong one leaves quotes in cells. */

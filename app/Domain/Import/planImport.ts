@@ -19,7 +19,7 @@ export interface ImportSelection {
   includesCompleted: boolean;
 }
 
-export interface ImportTarget {
+interface ImportTarget {
   /** Every stored version, tombstones included. */
   tasks: readonly Task[];
   projects: readonly Project[];
