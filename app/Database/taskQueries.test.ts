@@ -28,8 +28,9 @@ beforeAll(async () => {
 });
 
 function searchTitles(query, limit = 50) {
-  const terms = parseSearchQuery(query, runtime.recordStore.getState().projects);
-  return searchTasks(runtime.database, terms, limit).map((task) => task.title);
+  const { projects, tasks } = runtime.recordStore.getState();
+  const terms = parseSearchQuery(query, projects);
+  return searchTasks(runtime.database, tasks, terms, limit).map((task) => task.title);
 }
 
 test.each([

@@ -1,4 +1,5 @@
 import type { SearchTerm } from '@Domain/Lists/searchQuery';
+import type { OpenRecords } from '@Domain/Records/openRecords';
 import { OPEN_TASK_STATUSES, type Task, type TaskStatus } from '@Domain/Tasks/task';
 import type { SqlDatabase, SqlValue } from '@Services/SqlDatabase/SqlDatabase';
 
@@ -12,27 +13,37 @@ export const SEARCHED_STATUSES = [...OPEN_TASK_STATUSES, 'done'] as const;
 /** SQLite treats a negative `LIMIT` as no limit. */
 const NO_LIMIT = -1;
 
-interface Condition {
+interface SqlFragment {
   sql: string;
   parameters: SqlValue[];
 }
 
 /** `task_by_status` covers the conditions and the sort, so only matching rows are read. */
-function queryTasksByStatus(
-  database: SqlDatabase,
+function createStatusClauses(
   status: TaskStatus,
-  conditions: readonly Condition[],
+  conditions: readonly SqlFragment[],
   limit: number,
+): SqlFragment {
+  const filters = ['is_deleted = 0', 'status = ?', ...conditions.map(({ sql }) => sql)];
+  return {
+    sql: `INDEXED BY task_by_status WHERE ${filters.join(' AND ')} ORDER BY closed_at DESC LIMIT ?`,
+    parameters: [status, ...conditions.flatMap(({ parameters }) => parameters), limit],
+  };
+}
+
+function queryTasks(database: SqlDatabase, { sql, parameters }: SqlFragment): Task[] {
+  return queryRecords(database, 'task', sql, parameters);
+}
+
+/** Reads only ids, because `openTasks` already holds the parsed records. */
+function queryOpenTasks(
+  database: SqlDatabase,
+  openTasks: OpenRecords['tasks'],
+  { sql, parameters }: SqlFragment,
 ): Task[] {
-  const filter = ['is_deleted = 0', 'status = ?', ...conditions.map(({ sql }) => sql)].join(
-    ' AND ',
-  );
-  return queryRecords(
-    database,
-    'task',
-    `INDEXED BY task_by_status WHERE ${filter} ORDER BY closed_at DESC LIMIT ?`,
-    [status, ...conditions.flatMap(({ parameters }) => parameters), limit],
-  );
+  return database
+    .queryRows<{ id: string }>(`SELECT id FROM task ${sql}`, parameters)
+    .flatMap(({ id }) => openTasks.get(id) ?? []);
 }
 
 /** Returns the most recently completed or trashed tasks first. */
@@ -41,7 +52,7 @@ export function queryClosedTasks(
   status: ClosedTaskStatus,
   limit = NO_LIMIT,
 ): Task[] {
-  return queryTasksByStatus(database, status, [], limit);
+  return queryTasks(database, createStatusClauses(status, [], limit));
 }
 
 export function countClosedTasks(database: SqlDatabase, status: ClosedTaskStatus): number {
@@ -53,7 +64,7 @@ export function countClosedTasks(database: SqlDatabase, status: ClosedTaskStatus
 }
 
 /** Unlike `LIKE`, `instr` has no wildcards to escape. */
-function createTermCondition({ text, projectIds }: SearchTerm): Condition {
+function createTermCondition({ text, projectIds }: SearchTerm): SqlFragment {
   if (projectIds.length === 0) return { sql: 'instr(search_text, ?)', parameters: [text] };
   return {
     sql: '(instr(search_text, ?) OR project_id IN (SELECT value FROM json_each(?)))',
@@ -64,6 +75,7 @@ function createTermCondition({ text, projectIds }: SearchTerm): Condition {
 /** Returns up to `limit` tasks whose title, notes, checklist or project match each of `terms`. */
 export function searchTasks(
   database: SqlDatabase,
+  openTasks: OpenRecords['tasks'],
   terms: readonly SearchTerm[],
   limit: number,
 ): Task[] {
@@ -72,7 +84,12 @@ export function searchTasks(
   const tasks: Task[] = [];
   for (const status of SEARCHED_STATUSES) {
     if (tasks.length === limit) break;
-    tasks.push(...queryTasksByStatus(database, status, conditions, limit - tasks.length));
+    const clauses = createStatusClauses(status, conditions, limit - tasks.length);
+    const matches =
+      status === 'done'
+        ? queryTasks(database, clauses)
+        : queryOpenTasks(database, openTasks, clauses);
+    tasks.push(...matches);
   }
   return tasks;
 }

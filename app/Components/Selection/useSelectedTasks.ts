@@ -28,6 +28,6 @@ export function useSelectedTasks(
     previousTasksById.current = tasksById;
   }, [selectedIds, setSelection, tasksById]);
 
-  // A row in the list's header is selectable, but is not one of `listedTasks`.
+  // A row in the list's header is selectable even if it is not one of `listedTasks`.
   return [...selectedIds].flatMap((id) => tasksById.get(id) ?? getTask(runtime, id) ?? []);
 }

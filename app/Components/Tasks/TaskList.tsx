@@ -16,11 +16,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { ListGroupItem } from '@Components/Base/ListGroup';
 import { SectionHeader, type SectionHeaderProps } from '@Components/Base/SectionHeader';
+import { scrollRowIntoView } from '@Components/Layout/scrollRowIntoView';
 import { SelectionBar } from '@Components/Selection/SelectionBar';
 import { createSelectionStore, SelectionContext } from '@Components/Selection/selectionStore';
 import { SPACING } from '@Constants/theme';
 import { ContentInsetsContext } from '@Contexts/ScreenLayoutContext';
 import type { Task } from '@Domain/Tasks/task';
+import { useSelectableRows } from '@Hooks/useListPane';
 
 import { TaskRow, type TaskRowOptions } from './TaskRow';
 
@@ -45,6 +47,8 @@ interface TaskListProps {
   ref?: Ref<TaskListHandle>;
   sections: readonly TaskSection[];
   header?: ReactElement;
+  /** The tasks that `header` shows, so that the arrow keys and "Select all" include them. */
+  headerTasks?: readonly Task[];
   footer?: ReactElement;
   emptyState?: ReactElement;
   onEndReached?: () => void;
@@ -94,6 +98,7 @@ export function TaskList({
   ref,
   sections,
   header,
+  headerTasks = [],
   footer,
   emptyState,
   onEndReached,
@@ -104,6 +109,21 @@ export function TaskList({
   const [selectionBarHeight, setSelectionBarHeight] = useState(0);
   const isSelecting = useStore(selectionStore, (state) => state.isSelecting);
   const items = useMemo(() => sections.flatMap(flattenSection), [sections]);
+
+  useSelectableRows(() => [
+    ...headerTasks.map((task) => ({
+      recordId: task.id,
+      scrollIntoView: () => listRef.current?.scrollToTop({ animated: true }),
+    })),
+    ...items.flatMap((item, index) =>
+      item.type === 'task'
+        ? {
+            recordId: item.task.id,
+            scrollIntoView: () => scrollRowIntoView(listRef.current, index),
+          }
+        : [],
+    ),
+  ]);
 
   useImperativeHandle(ref, () => ({
     startSelection: () => selectionStore.setState({ isSelecting: true }),
@@ -136,7 +156,7 @@ export function TaskList({
         {isSelecting && (
           <SelectionBar
             selectionStore={selectionStore}
-            listedTasks={sections.flatMap((section) => section.tasks)}
+            listedTasks={[...headerTasks, ...sections.flatMap((section) => section.tasks)]}
             style={{ bottom: paddingBottom }}
             onLayout={(event) => setSelectionBarHeight(event.nativeEvent.layout.height)}
           />

@@ -14,6 +14,7 @@ import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { hasTimeSlot } from '@Domain/Tasks/timeSlot';
 import { createStyles } from '@Hooks/createStyles';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useIsOpenInDetailPane } from '@Hooks/useListPane';
 import { useTaskActions } from '@Hooks/useTaskActions';
 
 import { Checkbox } from './Checkbox';
@@ -57,6 +58,8 @@ export const TaskRow = memo(function TaskRow({
   const { isInList, isSelecting, isSelected, toggleSelection } = useRowSelection(task.id);
   const { isCompleting, collapseStyle, measureRow, startCompletion } = useAnimatedCompletion(task);
   const [isSwiping, setIsSwiping] = useState(false);
+  const isInDetailPane = useIsOpenInDetailPane(task.id);
+  const isHighlighted = isSelecting ? isSelected : isInDetailPane;
   const isOpen = isTaskOpen(task);
   const isActionable = isTaskActionable(task);
 
@@ -75,6 +78,7 @@ export const TaskRow = memo(function TaskRow({
         onLongPress: toggleSelection,
       };
     return {
+      'aria-selected': isInDetailPane,
       onPress: () => navigation.navigate('TaskDetail', { taskId: task.id }),
       onLongPress: isInList ? toggleSelection : undefined,
       ...createAccessibilityActionProps({
@@ -117,7 +121,7 @@ export const TaskRow = memo(function TaskRow({
         leftAction={{ ...COMPLETE_SWIPE, onTrigger: startCompletion }}
         rightAction={{ ...DEFER_SWIPE, onTrigger: showDeferSheet }}
       >
-        <View style={[styles.row, isSelected && styles.selectedRow]}>
+        <View style={[styles.row, isHighlighted && styles.selectedRow]}>
           {renderLeadingControl()}
           <TaskSummary
             task={task}

@@ -15,7 +15,8 @@ export interface SearchTerm {
 interface ProjectEntry {
   project: Project;
   normalizedTitle: string;
-  normalizedNotes: string;
+  /** The title and the notes. */
+  normalizedText: string;
 }
 
 const entryCache = new WeakMap<OpenRecords['projects'], ProjectEntry[]>();
@@ -26,7 +27,7 @@ function getProjectEntries(projects: OpenRecords['projects']): ProjectEntry[] {
     [...projects.values()].sort(compareByOrder).map((project) => ({
       project,
       normalizedTitle: normalizeSearchText(project.title),
-      normalizedNotes: normalizeSearchText(project.notes),
+      normalizedText: normalizeSearchText(`${project.title} ${project.notes}`),
     }));
   entryCache.set(projects, entries);
   return entries;
@@ -49,9 +50,8 @@ export function searchProjects(
   terms: readonly SearchTerm[],
 ): Project[] {
   if (terms.length === 0) return [];
-  return getProjectEntries(projects)
-    .filter(({ normalizedTitle, normalizedNotes }) =>
-      terms.every(({ text }) => normalizedTitle.includes(text) || normalizedNotes.includes(text)),
-    )
-    .map((entry) => entry.project);
+  let entries = getProjectEntries(projects);
+  for (const { text } of terms)
+    entries = entries.filter((entry) => entry.normalizedText.includes(text));
+  return entries.map((entry) => entry.project);
 }

@@ -21,12 +21,13 @@ interface SearchResults {
 
 export function useSearchResults(query: string): SearchResults {
   const projects = useRecords((records) => records.projects);
+  const openTasks = useRecords((records) => records.tasks);
   const [pagination, setPagination] = useState({ query, limit: PAGE_SIZE });
   const limit = pagination.query === query ? pagination.limit : PAGE_SIZE;
   const terms = useMemo(() => parseSearchQuery(query, projects), [query, projects]);
   const queryTasks = useCallback(
-    (database: SqlDatabase) => searchTasks(database, terms, limit),
-    [terms, limit],
+    (database: SqlDatabase) => searchTasks(database, openTasks, terms, limit),
+    [openTasks, terms, limit],
   );
   const tasks = useDatabaseQuery('task', queryTasks);
 
