@@ -53,7 +53,7 @@ test('holding a task at the bottom edge scrolls to the end of the day', async ({
 
   await touch.moveTo(edgePoint);
 
-  await expect(page.getByText('23:45–00:30')).toBeVisible();
+  await expect(page.getByTestId('timeGrid').getByText('23:45–00:30')).toBeVisible();
 });
 
 test('a swipe to the left shows the next day', async ({ page }) => {

@@ -40,7 +40,11 @@ export async function startTouch(page: Page, startPoint: Point) {
 
 export async function startLongPress(page: Page, point: Point) {
   const touch = await startTouch(page, point);
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  // A timer in the page fires after the gesture's own timer, even if the page is busy.
+  await page.evaluate(
+    (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
+    LONG_PRESS_DURATION_MS,
+  );
   return touch;
 }
 

@@ -61,6 +61,24 @@ test('empty calendar without access on a 23-hour day', async ({ page }) => {
   await saveScreenshots(page, 'class-form-errors');
 });
 
+test.describe('with a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+  // expo-localization reads `hourCycle`, which the default date format lacks.
+  test.beforeEach(({ page }) =>
+    page.addInitScript(() => {
+      const options = new Intl.DateTimeFormat('en-US', { hour: 'numeric' }).resolvedOptions();
+      Intl.DateTimeFormat.prototype.resolvedOptions = () => options;
+    }),
+  );
+
+  test('a crowded week', async ({ page }) => {
+    await openCalendar(page, { scenario: 'large', now: '2027-09-15T10:20' });
+    await saveScreenshots(page, 'calendar-crowded-day');
+    await pressControl(page, 'Week');
+    await saveScreenshots(page, 'calendar-crowded-week');
+  });
+});
+
 test.describe('at tablet width', () => {
   test.use({ viewport: { width: 1194, height: 834 } });
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemLabel } from '@Domain/CalendarGrid/itemLabels';
 
 import { useGridTextScale } from './gridMetrics';
-import { CONDENSED_LINE_HEIGHT, GridText } from './GridText';
+import { CONDENSED_LINE_HEIGHT, GridText, type GridTextProps } from './GridText';
 
 const LINE_HEIGHT = 16;
 const MAX_TOP_PADDING = 8;
@@ -50,24 +50,29 @@ export function BlockText({ label, details, height }: BlockTextProps): ReactNode
   );
 }
 
-/** Wraps the title only between words, because the text engine would split a long word. */
+/** Wraps only between words, because the text engine would split a long word. */
 export function NarrowBlockText({ label, details, height }: BlockTextProps): ReactNode {
   const lineHeight = CONDENSED_LINE_HEIGHT * useGridTextScale();
   const lineCount = Math.max(Math.floor((height - styles.narrowText.marginTop) / lineHeight), 1);
-  const words = label.title.trim().split(/\s+/, lineCount * MAX_WORDS_PER_LINE);
+
+  function renderWords(text: string, textProps: GridTextProps): ReactNode {
+    const words = text.trim().split(/\s+/, lineCount * MAX_WORDS_PER_LINE);
+    return words.map((word, index) => (
+      <GridText key={index} isCondensed {...textProps}>
+        {word}
+      </GridText>
+    ));
+  }
+
   return (
     <View style={[styles.narrowText, { maxHeight: lineCount * lineHeight }]}>
       <View style={styles.words}>
-        {words.map((word, index) => (
-          <GridText key={index} isCondensed isStruckThrough={label.isDeclined}>
-            {word}
-          </GridText>
-        ))}
+        {renderWords(label.title, { isStruckThrough: label.isDeclined })}
       </View>
       {details.map((detail, index) => (
-        <GridText key={index} isCondensed color={label.color}>
-          {detail}
-        </GridText>
+        <View key={index} style={styles.words}>
+          {renderWords(detail, { color: label.color })}
+        </View>
       ))}
     </View>
   );

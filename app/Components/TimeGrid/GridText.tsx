@@ -6,7 +6,7 @@ import { COMPACT_FONT_SCALE } from '@Constants/theme';
 
 export const CONDENSED_LINE_HEIGHT = 14;
 
-interface GridTextProps extends AppTextProps {
+export interface GridTextProps extends AppTextProps {
   isStruckThrough?: boolean;
   /** Fits more letters: tightens the spacing, and clips instead of adding an ellipsis. */
   isCondensed?: boolean;

@@ -6,7 +6,7 @@ import type { BlockPosition } from '@Domain/CalendarGrid/blockLayout';
 import { MINUTES_PER_HOUR } from '@Domain/Time/minuteOfDay';
 import { useLocalePreferences } from '@Hooks/useTime';
 
-export const BASE_HOUR_HEIGHT = 72;
+const BASE_HOUR_HEIGHT = 72;
 
 /** Below this width, a column or a block shows only the essentials. */
 const NARROW_WIDTH = 96;
@@ -45,7 +45,7 @@ export function useGridLayout(size: GridSize): GridMetrics {
   const isNarrow = size.width / size.columnCount < NARROW_WIDTH;
   const narrowLabelWidth = uses24HourClock ? 28 : 42;
   const columnsLeft = (isNarrow ? narrowLabelWidth : 64) * textScale;
-  const rightMargin = isNarrow ? 0 : SPACING.lg - BLOCK_GAP;
+  const rightMargin = isNarrow ? 0 : SPACING.lg;
   return {
     ...size,
     isNarrow,
@@ -69,7 +69,9 @@ export function getMinuteOffset(minute: number, { startHour, hourHeight }: GridM
 }
 
 export function getBlockFrame(position: BlockPosition, metrics: GridMetrics): BlockFrame {
-  const laneWidth = metrics.columnWidth / position.laneCount;
+  // A single column needs no gap after its last lane.
+  const lanesWidth = metrics.columnWidth + (metrics.columnCount === 1 ? BLOCK_GAP : 0);
+  const laneWidth = lanesWidth / position.laneCount;
   const top = getMinuteOffset(position.startMin, metrics);
   return {
     top,

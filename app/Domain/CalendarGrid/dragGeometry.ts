@@ -35,7 +35,7 @@ export interface DragState {
   pointer: Point;
 }
 
-export type SlotTarget = MinuteRange & { kind: 'slot'; columnIndex: number };
+type SlotTarget = MinuteRange & { kind: 'slot'; columnIndex: number };
 export type DropTarget = SlotTarget | { kind: 'drawer' } | { kind: 'none' };
 
 const MIN_DRAG_DISTANCE = 6;

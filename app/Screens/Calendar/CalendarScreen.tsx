@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@Components/Base/IconButton';
@@ -16,6 +16,7 @@ import type { ScreenProps } from '@Types/navigation';
 
 import { MonthView } from './Components/MonthView';
 import { TimeGridView } from './Components/TimeGridView';
+import type { GridHandle } from './hooks/useHourScrolling';
 import { styles } from './styles';
 
 const PERIOD_OPTIONS = [
@@ -24,6 +25,8 @@ const PERIOD_OPTIONS = [
   { value: 'month', label: 'Month' },
 ] as const;
 
+const MIN_WIDTH_FOR_LONG_TITLE = 384;
+
 type CalendarPeriod = (typeof PERIOD_OPTIONS)[number]['value'];
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): ReactNode {
@@ -31,6 +34,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
   const { width, onLayout } = useLayoutWidth();
   const { firstWeekday } = useLocalePreferences();
   const [period, setPeriod] = useState<CalendarPeriod>('day');
+  const gridRef = useRef<GridHandle>(null);
   const today = useToday();
   const selectedDate = route.params?.date ?? today;
   const getRange = period === 'month' ? getMonthGridRange : getWeekRange;
@@ -41,6 +45,11 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
     navigation.setParams({ date: date === today ? undefined : date });
   }
 
+  function goToToday(): void {
+    selectDate(today);
+    gridRef.current?.scrollToCurrentTime();
+  }
+
   function openDay(date: LocalDate): void {
     selectDate(date);
     setPeriod('day');
@@ -48,7 +57,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
 
   return (
     <Screen
-      title={formatMonth(selectedDate)}
+      title={formatMonth(selectedDate, width < MIN_WIDTH_FOR_LONG_TITLE ? 'short' : 'long')}
       titleAction={{
         label: 'Go to date',
         onPress: () =>
@@ -57,9 +66,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
           ),
       }}
       captureButton="header"
-      actions={
-        <IconButton icon="today-outline" label="Go to today" onPress={() => selectDate(today)} />
-      }
+      actions={<IconButton icon="today-outline" label="Go to today" onPress={goToToday} />}
     >
       <View style={styles.controls} onLayout={onLayout}>
         <SegmentedControl options={PERIOD_OPTIONS} selectedValue={period} onSelect={setPeriod} />
@@ -76,6 +83,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
       ) : (
         <TimeGridView
           period={period}
+          gridRef={gridRef}
           width={width}
           weekAgendas={agendas}
           selectedDate={selectedDate}

@@ -31,7 +31,7 @@ export function ClassFormScreen({ route }: ScreenProps<'ClassForm'>): ReactNode 
       <ScreenScrollView>
         <TextField
           label="Class name"
-          placeholder="Organic chemistry"
+          placeholder="For example, Organic chemistry"
           autoFocus={!isEditing}
           value={draft.title}
           errorMessage={errors.title}

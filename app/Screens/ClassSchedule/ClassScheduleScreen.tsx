@@ -36,6 +36,7 @@ export function ClassScheduleScreen(): ReactNode {
   return (
     <Screen
       title="Class schedule"
+      captureButton="header"
       actions={<IconButton icon="add" label="New class" onPress={addClass} />}
     >
       {classEntries.size > 0 ? (

@@ -1,17 +1,12 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { HorizontalSwipe } from '@Components/Layout/HorizontalSwipe';
-import { getMinuteOffset, useGridMetrics } from '@Components/TimeGrid/gridMetrics';
 import { HourLabels } from '@Components/TimeGrid/HourLabels';
-import { SPACING } from '@Constants/theme';
-import { useServices } from '@Contexts/RuntimeContext';
 import type { DayAgenda } from '@Domain/Agenda/dayAgenda';
-import { getInitialGridMinute } from '@Domain/CalendarGrid/getInitialGridMinute';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { createStyles } from '@Hooks/createStyles';
-import { useSettings } from '@Hooks/useSettings';
 
 import { DayColumn } from './DayColumn';
 import { PeriodTransition } from './PeriodTransition';
@@ -21,34 +16,28 @@ import { DraggedCard } from '../Drag/DraggedCard';
 import { SlotPreview } from '../Drag/SlotPreview';
 import { useDropHandler } from '../Drag/useDropHandler';
 import { useTaskDrag } from '../Drag/useTaskDrag';
+import { useHourScrolling, type GridHandle } from '../hooks/useHourScrolling';
 
 interface SchedulingGridProps {
   /** One per column. */
   agendas: readonly DayAgenda[];
   selectedDate: LocalDate;
+  handleRef: Ref<GridHandle>;
   onSwipe: (periodOffset: number) => void;
 }
 
 /** The scrolling hours and the drawer, with dragging between them. */
-export function SchedulingGrid({ agendas, selectedDate, onSwipe }: SchedulingGridProps): ReactNode {
+export function SchedulingGrid({
+  agendas,
+  selectedDate,
+  handleRef,
+  onSwipe,
+}: SchedulingGridProps): ReactNode {
   const styles = useStyles();
-  const metrics = useGridMetrics();
-  const { clock } = useServices();
-  const { planningStartTime } = useSettings();
   const startDate = agendas[0]?.date ?? selectedDate;
   const taskDrag = useTaskDrag(useDropHandler(startDate));
   const { controls, viewportRef, scrollRef, dropTarget } = taskDrag;
-  const hasInitialOffset = useRef(false);
-
-  function scrollToInitialHour(): void {
-    if (hasInitialOffset.current) return;
-    hasInitialOffset.current = true;
-    const minute = getInitialGridMinute(agendas, clock.getNow(), planningStartTime);
-    scrollRef.current?.scrollTo({
-      y: Math.max(getMinuteOffset(minute, metrics) - SPACING.lg, 0),
-      animated: false,
-    });
-  }
+  const scrollToInitialHour = useHourScrolling(scrollRef, agendas, handleRef);
 
   return (
     <DragContext value={controls}>

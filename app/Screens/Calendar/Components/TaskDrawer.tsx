@@ -101,6 +101,7 @@ const useStyles = createStyles(({ colors, tints }) => ({
     gap: SPACING.sm,
     paddingTop: SPACING.md,
     backgroundColor: colors.surface,
+    boxShadow: `0 2px 14px ${colors.shadow}`,
   },
   header: {
     flexDirection: 'row',

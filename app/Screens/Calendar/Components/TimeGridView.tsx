@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode, type Ref } from 'react';
 
 import { DayStrip } from '@Components/Calendar/DayStrip';
 import { GridMetricsContext, useGridLayout } from '@Components/TimeGrid/gridMetrics';
@@ -9,10 +9,12 @@ import { addDays, type LocalDate } from '@Domain/Time/localDate';
 import { DayAllDayRow } from './DayAllDayRow';
 import { SchedulingGrid } from './SchedulingGrid';
 import { WeekHeader } from './WeekHeader';
+import type { GridHandle } from '../hooks/useHourScrolling';
 
 interface TimeGridViewProps {
   period: 'day' | 'week';
   width: number;
+  gridRef: Ref<GridHandle>;
   weekAgendas: readonly DayAgenda[];
   selectedDate: LocalDate;
   onSelectDate: (date: LocalDate) => void;
@@ -23,6 +25,7 @@ interface TimeGridViewProps {
 export function TimeGridView({
   period,
   width,
+  gridRef,
   weekAgendas,
   selectedDate,
   onSelectDate,
@@ -50,6 +53,7 @@ export function TimeGridView({
         </>
       )}
       <SchedulingGrid
+        handleRef={gridRef}
         agendas={agendas}
         selectedDate={selectedDate}
         onSwipe={(periodOffset) =>

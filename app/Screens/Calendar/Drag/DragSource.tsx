@@ -39,4 +39,4 @@ export function DragSource({
   );
 }
 
-const styles = StyleSheet.create({ dragged: { opacity: 0.4 } });
+const styles = StyleSheet.create({ dragged: { opacity: 0.55 } });

@@ -31,7 +31,7 @@ interface DraggedCardProps {
 export function DraggedCard({ subject, taskDrag, startDate }: DraggedCardProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
-  const { isNarrow } = useGridMetrics();
+  const { columnCount } = useGridMetrics();
   const formatMinuteRange = useMinuteRangeFormatter();
   const title = useRecords((records) => records.tasks.get(subject.taskId)?.title);
   const { dragState, dropTarget } = taskDrag;
@@ -60,9 +60,9 @@ export function DraggedCard({ subject, taskDrag, startDate }: DraggedCardProps):
   function describeTarget(): string {
     if (target.kind === 'drawer') return 'Unschedule';
     if (target.kind === 'none') return formatDuration(subject.endMin - subject.startMin);
-    if (!isNarrow) return formatDuration(target.endMin - target.startMin);
     const date = addDays(startDate, target.columnIndex);
-    return `${formatWeekday(getWeekday(date), 'short')} ${formatMinuteRange(target, date)}`;
+    const timeRange = formatMinuteRange(target, date);
+    return columnCount > 1 ? `${formatWeekday(getWeekday(date), 'short')} ${timeRange}` : timeRange;
   }
 
   return (

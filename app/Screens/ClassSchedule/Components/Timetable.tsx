@@ -6,7 +6,12 @@ import { ListRow } from '@Components/Base/ListRow';
 import { SectionHeader } from '@Components/Base/SectionHeader';
 import { GridBlock } from '@Components/TimeGrid/GridBlock';
 import { GridColumn } from '@Components/TimeGrid/GridColumn';
-import { getBlockFrame, GridMetricsContext, useGridLayout } from '@Components/TimeGrid/gridMetrics';
+import {
+  getBlockFrame,
+  GridMetricsContext,
+  isFrameNarrow,
+  useGridLayout,
+} from '@Components/TimeGrid/gridMetrics';
 import { HourLabels } from '@Components/TimeGrid/HourLabels';
 import { CATEGORIES } from '@Constants/categories';
 import { SPACING } from '@Constants/theme';
@@ -41,14 +46,19 @@ export function Timetable({ timetable }: { timetable: ClassTimetable }): ReactNo
   }
 
   function renderBlock({ item: classEntry, ...position }: Block<ClassEntry>): ReactNode {
-    const { id, weekday, location, weekInterval } = classEntry;
+    const { id, weekday, start, location, weekInterval } = classEntry;
+    const frame = getBlockFrame(position, metrics);
     return (
       <GridBlock
         key={id}
         label={createClassLabel(classEntry)}
-        frame={getBlockFrame(position, metrics)}
+        frame={frame}
         timeRange={formatClassTime(classEntry)}
-        details={[location, weekInterval > 1 ? describeWeekInterval(weekInterval) : undefined]}
+        details={[
+          isFrameNarrow(frame) ? formatClockTime(start) : undefined,
+          location,
+          weekInterval > 1 ? describeWeekInterval(weekInterval) : undefined,
+        ]}
         accessibilityHint={formatWeekday(weekday)}
         onPress={() => editClass(classEntry)}
       />
