@@ -5,7 +5,16 @@ export interface ScreenLayout {
   isTopLevel: boolean;
   /** Whether the surrounding navigation already shows a Capture button. */
   hasCaptureButton: boolean;
+  /** Whether the screen is in the detail pane while the list pane is visible. */
+  isBesideList?: boolean;
+  /** Whether dismissing the screen empties the detail pane. */
+  isFirstDetail?: boolean;
+  /** Exempts the screen from `MAX_CONTENT_WIDTH`. */
+  isFullWidth?: boolean;
 }
+
+/** Keeps lines and controls at a readable length in a wide pane. */
+export const MAX_CONTENT_WIDTH = 640;
 
 export const TOP_LEVEL_LAYOUT: ScreenLayout = { isTopLevel: true, hasCaptureButton: true };
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
+import { OverlayRequestHandler } from '@Components/ExternalCommands/OverlayRequestHandler';
 import { SheetProvider } from '@Components/Overlays/SheetProvider';
 import { useTheme } from '@Contexts/ThemeContext';
 import { PaywallProvider } from '@Screens/Paywall/PaywallProvider';
@@ -22,6 +23,7 @@ export function Navigation(): ReactNode {
       <PaywallProvider>
         <SheetProvider>
           <RootStack />
+          <OverlayRequestHandler />
         </SheetProvider>
       </PaywallProvider>
     </NavigationContainer>

@@ -19,8 +19,8 @@ const FEATURES_BY_ROUTE: Partial<Record<keyof RootStackParamList, ProFeature>> =
   Sync: 'sync',
 };
 
-interface ScreenLayoutProps {
-  route: { name: keyof RootStackParamList };
+export interface ScreenLayoutProps {
+  route: { key: string; name: keyof RootStackParamList };
   children: ReactElement;
 }
 

@@ -8,5 +8,7 @@ export default defineConfig({
   projects: [
     { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
     { name: 'small-phone', use: { viewport: { width: 360, height: 640 } } },
+    { name: 'tablet', use: { viewport: { width: 1194, height: 834 } } },
+    { name: 'tablet-portrait', use: { viewport: { width: 834, height: 1194 } } },
   ],
 });

@@ -6,7 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CaptureButton } from '@Components/Capture/CaptureButton';
 import { FocusSessionBar } from '@Components/Focus/FocusSessionBar';
 import { BOTTOM_CONTROLS_HEIGHT, SPACING } from '@Constants/theme';
-import { ContentInsetsContext, ScreenLayoutContext } from '@Contexts/ScreenLayoutContext';
+import {
+  ContentInsetsContext,
+  MAX_CONTENT_WIDTH,
+  ScreenLayoutContext,
+} from '@Contexts/ScreenLayoutContext';
 import { createStyles } from '@Hooks/createStyles';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -36,7 +40,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const capturePosition = useContext(ScreenLayoutContext).hasCaptureButton ? 'none' : captureButton;
+  const { hasCaptureButton, isBesideList, isFullWidth } = useContext(ScreenLayoutContext);
+  const capturePosition = hasCaptureButton ? 'none' : captureButton;
   const contentInsets = footer
     ? { paddingBottom: SPACING.lg, footerHeight }
     : { paddingBottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT + SPACING.sm, footerHeight: 0 };
@@ -48,32 +53,34 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {!hidesFocusBar && <FocusSessionBar />}
-      <ScreenHeader
-        {...headerProps}
-        actions={
-          <>
-            {capturePosition === 'header' && <CaptureButton isCompact />}
-            {actions}
-          </>
-        }
-      />
-      <View style={styles.content}>
-        <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
-      </View>
-      {footer && (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={{ marginBottom: insets.bottom }}
-        >
-          <View
-            style={styles.footer}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      <View style={[styles.column, !isFullWidth && styles.readableColumn]}>
+        {!hidesFocusBar && !isBesideList && <FocusSessionBar />}
+        <ScreenHeader
+          {...headerProps}
+          actions={
+            <>
+              {capturePosition === 'header' && <CaptureButton isCompact />}
+              {actions}
+            </>
+          }
+        />
+        <View style={styles.content}>
+          <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
+        </View>
+        {footer && (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            style={{ marginBottom: insets.bottom }}
           >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+            <View
+              style={styles.footer}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        )}
+      </View>
       {capturePosition === 'floating' && (
         <View style={[styles.floatingButton, { bottom: insets.bottom + SPACING.lg }]}>
           <CaptureButton />
@@ -85,6 +92,8 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  readableColumn: { maxWidth: MAX_CONTENT_WIDTH },
   content: { flex: 1 },
   footer: {
     gap: SPACING.sm,

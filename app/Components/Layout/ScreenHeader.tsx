@@ -37,7 +37,10 @@ export function ScreenHeader({
   onDismiss,
 }: ScreenHeaderProps): ReactNode {
   const navigation = useAppNavigation();
-  const { isTopLevel } = useContext(ScreenLayoutContext);
+  const layout = useContext(ScreenLayoutContext);
+  // `onDismiss` leads to an earlier step of the same screen, so its button stays in every layout.
+  const isTopLevel = layout.isTopLevel && !onDismiss;
+  const closesPane = layout.isFirstDetail && !onDismiss;
   const heading = (
     <AppText
       role="heading"
@@ -54,7 +57,7 @@ export function ScreenHeader({
       {!isTopLevel && (
         <View style={styles.side}>
           <IconButton
-            {...DISMISS_BUTTONS[dismissButton]}
+            {...DISMISS_BUTTONS[closesPane ? 'close' : dismissButton]}
             onPress={onDismiss ?? (() => navigation.goBack())}
           />
         </View>

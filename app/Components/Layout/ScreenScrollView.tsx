@@ -1,8 +1,9 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@Constants/theme';
 import { ContentInsetsContext } from '@Contexts/ScreenLayoutContext';
+import { ScrollLockContext } from '@Contexts/ScrollLockContext';
 
 interface ScreenScrollViewProps {
   /** The space between children. Use 0 with `SectionHeader`s, which bring their own. */
@@ -13,8 +14,10 @@ interface ScreenScrollViewProps {
 /** Scrolling screen content with gutters. It keeps the focused field above the keyboard. */
 export function ScreenScrollView({ gap = SPACING.lg, children }: ScreenScrollViewProps): ReactNode {
   const { paddingBottom, footerHeight } = useContext(ContentInsetsContext);
+  const [isScrollLocked, setIsScrollLocked] = useState(false);
   return (
     <KeyboardAwareScrollView
+      scrollEnabled={!isScrollLocked}
       bottomOffset={footerHeight + SPACING.xxl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
@@ -26,7 +29,7 @@ export function ScreenScrollView({ gap = SPACING.lg, children }: ScreenScrollVie
         paddingBottom,
       }}
     >
-      {children}
+      <ScrollLockContext value={setIsScrollLocked}>{children}</ScrollLockContext>
     </KeyboardAwareScrollView>
   );
 }

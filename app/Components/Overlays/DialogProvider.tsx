@@ -6,6 +6,7 @@ import { Button } from '@Components/Base/Button';
 import { RADII, SPACING } from '@Constants/theme';
 import { DialogContext, type DialogRequest, type ShowDialog } from '@Contexts/DialogContext';
 import { createStyles } from '@Hooks/createStyles';
+import { useShortcutHandler } from '@Hooks/useShortcutHandler';
 
 interface OpenDialog extends DialogRequest {
   resolveAction: (actionIndex: number) => void;
@@ -29,6 +30,11 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
     dialog?.resolveAction(actionIndex);
     setDialog(undefined);
   }
+
+  useShortcutHandler(dialog !== undefined, ({ type }) => {
+    if (type === 'close') closeDialog(CANCEL_INDEX);
+    return true;
+  });
 
   return (
     <DialogContext value={showDialog}>

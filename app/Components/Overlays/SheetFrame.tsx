@@ -1,43 +1,21 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '@Constants/theme';
-import { IsInBottomSheetContext, SheetContext, useSheet } from '@Contexts/SheetContext';
-import { createStyles } from '@Hooks/createStyles';
+import { SheetContext, useSheet } from '@Contexts/SheetContext';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
+import { useShortcutBlocker } from '@Hooks/useShortcutHandler';
+import { useSizeClass } from '@Hooks/useSizeClass';
 
-const ANIMATION_CONFIG = { duration: 250, easing: Easing.out(Easing.cubic) };
+import { BottomSheetContainer } from './BottomSheetContainer';
+import { PanelContainer } from './PanelContainer';
+import { SHEET_ANIMATION, type SheetContainerProps } from './sheetContainer';
 
-interface SheetFrameProps {
+interface SheetFrameProps extends SheetContainerProps {
   sheetId: number;
   /** Only the topmost open sheet receives input. */
   isActive: boolean;
-  isClosing: boolean;
   onRequestClose: (sheetId: number) => void;
   onClosed: () => void;
-  children: ReactNode;
-}
-
-function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
-  const { closeSheet } = useSheet();
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel="Close sheet"
-      accessibilityHint=""
-      onPress={closeSheet}
-    />
-  );
 }
 
 export function SheetFrame({
@@ -48,22 +26,21 @@ export function SheetFrame({
   onClosed,
   children,
 }: SheetFrameProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const bottomSheetRef = useRef<BottomSheet>(null);
   const stackControls = useSheet();
   const controls = useMemo(
     () => ({ ...stackControls, closeSheet: () => onRequestClose(sheetId) }),
     [stackControls, onRequestClose, sheetId],
   );
+  // Fixed on mount: changing the container would remount the sheet and discard its input.
+  const [isPanel] = useState(useSizeClass() !== 'compact');
   useHardwareBack(isActive, controls.closeSheet);
+  useShortcutBlocker(isActive);
 
-  // The library ignores `close` before its first layout, so removal does not wait for its callback.
+  // The bottom sheet ignores `close` before its first layout, so removal does not wait for its callback.
   const handleClosed = useEffectEvent(onClosed);
   useEffect(() => {
     if (!isClosing) return undefined;
-    bottomSheetRef.current?.forceClose();
-    const timer = setTimeout(() => handleClosed(), ANIMATION_CONFIG.duration);
+    const timer = setTimeout(() => handleClosed(), SHEET_ANIMATION.duration);
     return () => clearTimeout(timer);
   }, [isClosing]);
 
@@ -76,40 +53,19 @@ export function SheetFrame({
         collapsable={false}
         style={[styles.overlay, !isActive && styles.inactive]}
       >
-        <BottomSheet
-          ref={bottomSheetRef}
-          accessible={false}
-          accessibilityRole="none"
-          enablePanDownToClose
-          enableBlurKeyboardOnGesture
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + SPACING.sm}
-          animationConfigs={ANIMATION_CONFIG}
-          backdropComponent={SheetBackdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={onClosed}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="always">
-            <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-              <IsInBottomSheetContext value>{children}</IsInBottomSheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        {isPanel ? (
+          <PanelContainer isClosing={isClosing}>{children}</PanelContainer>
+        ) : (
+          <BottomSheetContainer isClosing={isClosing} onClosed={onClosed}>
+            {children}
+          </BottomSheetContainer>
+        )}
       </View>
     </SheetContext>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0 },
   inactive: { pointerEvents: 'none' },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: colors.background,
-  },
-  handle: { width: 36, backgroundColor: colors.textSecondary, opacity: 0.5 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-}));
+});

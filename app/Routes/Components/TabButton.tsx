@@ -5,12 +5,12 @@ import { AppText } from '@Components/Base/AppText';
 import { Icon } from '@Components/Base/Icon';
 import { Touchable } from '@Components/Base/Touchable';
 import type { IconName } from '@Constants/icons';
-import { COMPACT_FONT_SCALE, RADII } from '@Constants/theme';
+import { COMPACT_FONT_SCALE } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { formatCount } from '@Domain/Text/formatCount';
 import { createStyles } from '@Hooks/createStyles';
 
-const MAX_BADGE_COUNT = 99;
+import { CountBadge } from './CountBadge';
 
 interface TabButtonProps {
   label: string;
@@ -42,15 +42,7 @@ export function TabButton({
       {isSelected && <View style={styles.indicator} />}
       <View>
         <Icon name={icon} size={23} customColor={color} />
-        {badgeCount > 0 && (
-          <View style={styles.badgeArea}>
-            <View style={styles.badge}>
-              <AppText variant="micro" color="onAccent" allowFontScaling={false} isCentered>
-                {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-              </AppText>
-            </View>
-          </View>
-        )}
+        <CountBadge count={badgeCount} />
       </View>
       <AppText variant="micro" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={{ color }}>
         {label}
@@ -59,7 +51,7 @@ export function TabButton({
   );
 }
 
-const useStyles = createStyles(({ colors, colorsOnDark }) => ({
+const useStyles = createStyles(({ colorsOnDark }) => ({
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 13 },
   indicator: {
     position: 'absolute',
@@ -69,13 +61,5 @@ const useStyles = createStyles(({ colors, colorsOnDark }) => ({
     borderBottomLeftRadius: 3,
     borderBottomRightRadius: 3,
     backgroundColor: colorsOnDark.accentText,
-  },
-  badgeArea: { position: 'absolute', top: -6, left: 16, width: 40, alignItems: 'flex-start' },
-  badge: {
-    minWidth: 18,
-    paddingHorizontal: 4,
-    paddingVertical: 1,
-    borderRadius: RADII.full,
-    backgroundColor: colors.accent,
   },
 }));

@@ -1,0 +1,37 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+
+import { ScreenLayoutContext } from '@Contexts/ScreenLayoutContext';
+import { useSizeClass } from '@Hooks/useSizeClass';
+
+import { getPaneRole } from './paneRoles';
+import { getVisibleRoutes, type PaneRoute } from './paneRouter';
+import { findDestinationRoute } from '../Sidebar/destinations';
+
+/** Provides the `ScreenLayout` that follows from the pane and the stack position of `route`. */
+export function RouteLayout({
+  route,
+  children,
+}: {
+  route: PaneRoute;
+  children: ReactNode;
+}): ReactNode {
+  const hasTwoPanes = useSizeClass() !== 'compact';
+  const isDestination = useNavigationState(
+    ({ routes }) => findDestinationRoute(routes)?.key === route.key,
+  );
+  const isFirstDetail = useNavigationState(
+    ({ routes }) => getVisibleRoutes(routes).detailRoutes[0]?.key === route.key,
+  );
+  const layout = useMemo(
+    () => ({
+      isTopLevel: hasTwoPanes && isDestination,
+      hasCaptureButton: hasTwoPanes,
+      isBesideList: hasTwoPanes && route.isInDetailPane,
+      isFirstDetail: hasTwoPanes && isFirstDetail,
+      isFullWidth: ['fullWidth', 'fullScreen'].includes(getPaneRole(route.name)),
+    }),
+    [hasTwoPanes, isDestination, isFirstDetail, route.isInDetailPane, route.name],
+  );
+  return <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>;
+}

@@ -1,0 +1,39 @@
+import { useKeyEventListener } from 'expo-key-event';
+import { useEffect, useState } from 'react';
+import { TextInput } from 'react-native';
+
+import type { KeyListenerProps } from './KeyListener';
+
+const FOCUS_POLL_INTERVAL_MS = 300;
+
+function isTextInputFocused(): boolean {
+  return Boolean(TextInput.State.currentlyFocusedInput());
+}
+
+/**
+ * expo-key-event receives keys through a hidden view that takes focus when listening starts, so
+ * listening restarts after a text input has had the focus.
+ */
+export function DeviceKeyListener({ onKeyPress }: KeyListenerProps): null {
+  const [isSuspended, setIsSuspended] = useState(isTextInputFocused);
+
+  // No event covers every loss of focus: an input that unmounts emits no blur event, and with a
+  // hardware keyboard Android emits no keyboard events.
+  useEffect(() => {
+    const timer = setInterval(() => setIsSuspended(isTextInputFocused()), FOCUS_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  useKeyEventListener(
+    (event) =>
+      onKeyPress({
+        code: event.key,
+        character: event.character ?? '',
+        hasCommandModifier: Boolean(event.metaKey || event.ctrlKey),
+        isRepeat: Boolean(event.repeat),
+        isTyping: isTextInputFocused(),
+      }),
+    { listenOnMount: !isSuspended, captureModifiers: true, preventReload: true },
+  );
+  return null;
+}
