@@ -8,6 +8,7 @@ import { ErrorBoundary } from '@Components/Feedback/ErrorBoundary';
 import { ThemedRoot } from '@Components/Layout/ThemedRoot';
 import { DialogProvider } from '@Components/Overlays/DialogProvider';
 import { ToastProvider } from '@Components/Overlays/ToastProvider';
+import { ShortcutProvider } from '@Components/Shortcuts/ShortcutProvider';
 import { RuntimeContext } from '@Contexts/RuntimeContext';
 import { Navigation } from '@Routes/Navigation';
 import { FailureScreen } from '@Screens/Failure/FailureScreen';
@@ -30,11 +31,13 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
         >
           <GestureHandlerRootView>
             <KeyboardProvider>
-              <DialogProvider>
-                <ToastProvider>
-                  <Navigation />
-                </ToastProvider>
-              </DialogProvider>
+              <ShortcutProvider>
+                <DialogProvider>
+                  <ToastProvider>
+                    <Navigation />
+                  </ToastProvider>
+                </DialogProvider>
+              </ShortcutProvider>
             </KeyboardProvider>
           </GestureHandlerRootView>
         </ErrorBoundary>

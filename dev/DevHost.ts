@@ -12,6 +12,8 @@ export interface DevHost {
     | 'files'
     | 'haptics'
     | 'system'
+    | 'InkCanvas'
+    | 'KeyListener'
     | 'StyledTextInput'
     | 'TimePicker'
   >;

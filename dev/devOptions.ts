@@ -40,6 +40,10 @@ export const devOptionsSchema = z.object({
   storeResponse: createOptionSchema(DEV_OPTION_VALUES.storeResponse),
   /** The local time at which the clock starts, such as `2027-03-10T08:50`. */
   now: z.iso.datetime({ local: true }).optional(),
+  /** Starts the app as if this text had been shared to it. */
+  sharedText: z.string().optional(),
+  /** Starts the app as if this daybraid:// link had been opened. */
+  link: z.string().optional(),
 });
 
 export type DevOptions = z.infer<typeof devOptionsSchema>;

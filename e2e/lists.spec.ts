@@ -25,6 +25,7 @@ test('Return adds a checklist step and keeps the focus for the next one', async 
   await openApp(page);
   await pressControl(page, /^Renew car insurance/);
 
+  await pressControl(page, 'Checklist');
   await findControl(page, 'New step').pressSequentially('Map\nHat\n', { delay: 50 });
 
   await expect(findControl(page, /^Remove step (Map|Hat)$/)).toHaveCount(2);

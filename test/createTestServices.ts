@@ -8,6 +8,8 @@ import { seedRecords, type SeedRecords } from '@dev/Scenarios/recordFactories';
 import type { CalendarEvent } from '@Domain/Calendar/calendarEvent';
 import type { Settings } from '@Domain/Settings/settings';
 import type { LocalePreferences } from '@Domain/Time/dateFormatter';
+import type { InkCanvas } from '@Services/InkCanvas/InkCanvas';
+import type { KeyListener } from '@Services/KeyListener/KeyListener';
 import { createStoreRuntime } from '@Store/storeRuntime';
 
 import { FakeFiles } from './FakeFiles';
@@ -45,6 +47,8 @@ export async function createTestServices({
     haptics: { ...silentHaptics },
     files: new FakeFiles(),
     system: new FakeSystem(),
+    InkCanvas: (() => null) as InkCanvas,
+    KeyListener: (() => null) as KeyListener,
     // `startApp` replaces the views.
     StyledTextInput: () => null,
     TimePicker: () => null,

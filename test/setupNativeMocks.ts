@@ -4,6 +4,8 @@ import '@testing-library/react-native';
 
 import { setUpTests } from 'react-native-reanimated';
 
+import { setWindowSize } from './windowSizes';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -21,4 +23,5 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 setUpTests();
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+beforeEach(() => setWindowSize('phone'));
 afterEach(() => jest.clearAllTimers());

@@ -2,6 +2,7 @@ import type { Services } from '@Services/Services';
 import { createStoreRuntime, type StoreRuntime } from '@Store/storeRuntime';
 
 import type { BackgroundTask } from './backgroundTask';
+import { watchExternalCommands } from './ExternalCommands/watchExternalCommands';
 import { watchNotifications } from './Notifications/watchNotifications';
 import { watchEntitlement } from './Subscription/watchEntitlement';
 import { watchTrialRecords } from './Subscription/watchTrialRecords';
@@ -24,6 +25,8 @@ export function createAppRuntime(services: Services): AppRuntime {
     watchSystem(storeRuntime),
     watchEntitlement(storeRuntime),
     watchTrialRecords(storeRuntime),
+    // Precedes the notifications, so that one flush also covers the commands that it applies.
+    watchExternalCommands(storeRuntime),
     watchNotifications(storeRuntime),
   ];
   return {

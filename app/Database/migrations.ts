@@ -52,6 +52,13 @@ const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE applied_command (id TEXT PRIMARY KEY NOT NULL, applied_at INTEGER NOT NULL);
 
+  CREATE TABLE corrupt_row (
+    type TEXT NOT NULL,
+    is_acknowledged INTEGER NOT NULL DEFAULT 0,
+    data TEXT NOT NULL,
+    PRIMARY KEY (type, data)
+  );
+
   CREATE TABLE sync_upload (
     type TEXT NOT NULL,
     id TEXT NOT NULL,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { migrateDatabase } from '@Database/migrations';
 import { captureDraftSchema, type CaptureDraft } from '@Domain/Capture/captureDraft';
+import { inkPreferencesSchema, type InkPreferences } from '@Domain/Ink/inkPreferences';
 import {
   notificationStateSchema,
   type NotificationState,
@@ -19,7 +20,8 @@ import {
   createNavigationRequestStore,
   type NavigationRequestStore,
 } from './navigationRequestStore';
-import { createPersistedStore, type PersistedStore } from './persistedStore';
+import { createOverlayRequestStore, type OverlayRequestStore } from './overlayRequestStore';
+import { createBestEffortStore, createPersistedStore, type PersistedStore } from './persistedStore';
 import { loadRecordStore, type RecordStore } from './recordStore';
 import { createRoutineSummaryCache, type RoutineSummaryCache } from './routineSummaryCache';
 import { createSyncQueue, type SyncQueue } from './syncQueue';
@@ -41,8 +43,10 @@ export interface StoreRuntime {
   settingsStore: PersistedStore<Settings>;
   notificationStore: PersistedStore<NotificationState>;
   captureDraftStore: PersistedStore<CaptureDraft>;
+  inkPreferencesStore: PersistedStore<InkPreferences>;
   onboardingStore: PersistedStore<OnboardingState>;
   navigationRequestStore: NavigationRequestStore;
+  overlayRequestStore: OverlayRequestStore;
 }
 
 /** Throws if the database cannot be opened or migrated, and never resets it. */
@@ -65,14 +69,16 @@ export function createStoreRuntime(services: Services): StoreRuntime {
     timeStore: createTimeStore(services),
     entitlementStore: createEntitlementStore(services.billing),
     deviceStore,
-    notificationStore: createPersistedStore(
+    notificationStore: createBestEffortStore(
       keyValueStore,
       'notifications',
       notificationStateSchema,
     ),
     settingsStore: createPersistedStore(keyValueStore, 'settings', settingsSchema),
     captureDraftStore: createPersistedStore(keyValueStore, 'captureDraft', captureDraftSchema),
+    inkPreferencesStore: createBestEffortStore(keyValueStore, 'ink', inkPreferencesSchema),
     onboardingStore: createPersistedStore(keyValueStore, 'onboarding', onboardingStateSchema),
     navigationRequestStore: createNavigationRequestStore(events),
+    overlayRequestStore: createOverlayRequestStore(),
   };
 }

@@ -23,6 +23,7 @@ export type RootStackParamList = {
   /** With `replanTaskIds`, only those tasks get proposals. */
   PlanDay: { date?: string; replanTaskIds?: string[] } | undefined;
   Deadlines: undefined;
+  Handwriting: { taskId: string };
   Perspective: { perspectiveId: string };
   PerspectiveEditor: { perspectiveId?: string } | undefined;
   Projects: undefined;

@@ -6,6 +6,8 @@ import type { System } from '@Services/System/System';
 import type { DevHost } from '../DevHost';
 import { devOptionsSchema } from '../devOptions';
 import { browserFiles } from './browserFiles';
+import { BrowserInkCanvas } from './BrowserInkCanvas';
+import { BrowserKeyListener } from './BrowserKeyListener';
 import { BrowserStyledTextInput } from './BrowserStyledTextInput';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
@@ -42,6 +44,8 @@ export async function createHost(): Promise<DevHost> {
       files: browserFiles,
       haptics: silentHaptics,
       system: browserSystem,
+      InkCanvas: BrowserInkCanvas,
+      KeyListener: BrowserKeyListener,
       StyledTextInput: BrowserStyledTextInput,
       TimePicker: BrowserTimePicker,
     },

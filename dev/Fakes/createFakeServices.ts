@@ -1,7 +1,9 @@
 import { toLocalDate } from '@Domain/Time/instant';
+import type { MemoryCommandQueue } from '@Services/CommandQueue/MemoryCommandQueue';
 import type { KeyValueStore } from '@Services/KeyValueStore/KeyValueStore';
 
 import type { DevOptions } from '../devOptions';
+import { createFakeCommandQueue } from './createFakeCommandQueue';
 import { FakeBilling } from './FakeBilling';
 import { FakeBillingModule } from './FakeBillingModule';
 import { FakeClock } from './FakeClock';
@@ -9,6 +11,7 @@ import { FakeDeviceCalendar } from './FakeDeviceCalendar';
 import { FakeDeviceReminders } from './FakeDeviceReminders';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifier } from './FakeNotifier';
+import { FakeSnapshotPublisher } from './FakeSnapshotPublisher';
 import { FakeSyncTransport } from './FakeSyncTransport';
 import { createFixtureEvents } from '../Scenarios/eventFixtures';
 import { createSampleReminderLists } from '../Scenarios/sampleReminders';
@@ -17,6 +20,8 @@ export interface FakeServices {
   clock: FakeClock;
   billing: FakeBilling;
   notifier: FakeNotifier;
+  commandQueue: MemoryCommandQueue;
+  snapshotPublisher: FakeSnapshotPublisher;
   network: FakeNetwork;
   syncTransport: FakeSyncTransport;
   deviceCalendar: FakeDeviceCalendar;
@@ -35,6 +40,8 @@ export function createFakeServices(options: DevOptions, storage: KeyValueStore):
     clock,
     billing,
     notifier: new FakeNotifier(options.notificationPermission, clock),
+    commandQueue: createFakeCommandQueue(options, clock),
+    snapshotPublisher: new FakeSnapshotPublisher(),
     network,
     syncTransport: new FakeSyncTransport(options.cloudState, network),
     deviceCalendar: new FakeDeviceCalendar(options.calendarPermission, events, storage),

@@ -35,10 +35,29 @@ export async function createHost(): Promise<DevHost> {
     })),
   );
 
-  const { files, databaseFile, keyValueStore, haptics, system, StyledTextInput, TimePicker } =
-    createDeviceServices(`dev-${options.scenario}`);
+  const {
+    InkCanvas,
+    KeyListener,
+    files,
+    databaseFile,
+    keyValueStore,
+    haptics,
+    system,
+    StyledTextInput,
+    TimePicker,
+  } = createDeviceServices(`dev-${options.scenario}`);
   return {
     options,
-    services: { files, databaseFile, keyValueStore, haptics, system, StyledTextInput, TimePicker },
+    services: {
+      InkCanvas,
+      KeyListener,
+      files,
+      databaseFile,
+      keyValueStore,
+      haptics,
+      system,
+      StyledTextInput,
+      TimePicker,
+    },
   };
 }

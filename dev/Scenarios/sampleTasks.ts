@@ -24,6 +24,7 @@ function createInboxTasks(today: LocalDate): Task[] {
 function createNextActions(today: LocalDate): Task[] {
   const actions: Partial<Task>[] = [
     {
+      id: 'budget',
       title: 'Draft quarterly budget',
       notes:
         'Start from last quarter’s actuals. Finance needs the travel line split by team.\nhttps://example.com/budget',

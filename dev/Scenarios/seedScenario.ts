@@ -8,6 +8,7 @@ import { createLargeTaskRecords } from './largeDataset';
 import { seedRecords, type SeedRecords } from './recordFactories';
 import { createSampleClassRecords } from './sampleClasses';
 import { seedSampleConflict } from './sampleConflicts';
+import { createSampleInk } from './sampleInk';
 import { createSamplePerspectives } from './samplePerspectives';
 import { createSampleReviewRecords } from './sampleReview';
 import {
@@ -24,6 +25,7 @@ function createScenarioRecords(scenario: DevOptions['scenario'], today: LocalDat
       ...createSampleRoutineRecords(today),
       ...createSampleClassRecords(today),
       perspective: createSamplePerspectives(),
+      ink: [createSampleInk('budget')],
     };
   }
   if (scenario === 'large') {

@@ -1,4 +1,5 @@
 import { openApp, pressControl, test } from '../previewTest';
+import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
 
 test('a focus session', async ({ page }) => {
@@ -14,7 +15,7 @@ test('a focus session', async ({ page }) => {
   await saveScreenshots(page, 'focus-break');
   await page.clock.fastForward('11:00');
   await saveScreenshots(page, 'focus');
-  await pressControl(page, 'Minimize');
+  await leaveScreen(page, 'Today');
   await saveScreenshots(page, 'focus-bar');
   await pressControl(page, /^Draft quarterly budget/);
   await saveScreenshots(page, 'focus-task');
@@ -42,7 +43,7 @@ test('focus without history', async ({ page }) => {
   await saveScreenshots(page, 'focus-first-use');
   await pressControl(page, 'Stats');
   await saveScreenshots(page, 'focus-stats-empty');
-  await pressControl(page, 'Minimize');
+  await leaveScreen(page);
   await pressControl(page, 'Settings');
   await pressControl(page, 'Increase cycles');
   await saveScreenshots(page, 'focus-settings');

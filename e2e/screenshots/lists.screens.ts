@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { findControl, openApp, pressControl, test, typeText } from '../previewTest';
 import { startSwipe } from '../startSwipe';
+import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
 
 const LIST_TITLES = ['Upcoming', 'Waiting', 'Someday', 'Reference', 'Logbook', 'Trash'];
@@ -11,13 +12,13 @@ async function saveEachList(page: Page, suffix: string) {
   for (const title of LIST_TITLES) {
     await pressControl(page, new RegExp(`^${title}`));
     await saveScreenshots(page, `${title.toLowerCase()}${suffix}`);
-    await pressControl(page, 'Back');
+    await leaveScreen(page);
   }
 }
 
 test('next actions', async ({ page }) => {
   await openApp(page);
-  await pressControl(page, 'Next');
+  await pressControl(page, /^Next( Actions)?$/);
   await saveScreenshots(page, 'next');
   await startSwipe(page, /^Book the boiler service/, 112);
   await saveScreenshots(page, 'next-swipe');
@@ -56,7 +57,7 @@ test('lists and search', async ({ page }) => {
 
 test('empty lists', async ({ page }) => {
   await openApp(page, { scenario: 'empty' });
-  await pressControl(page, 'Next');
+  await pressControl(page, /^Next( Actions)?$/);
   await saveScreenshots(page, 'next-empty');
   await saveEachList(page, '-empty');
 });

@@ -1,4 +1,5 @@
 import { openApp, pressControl, test, typeText } from '../previewTest';
+import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
 
 test('plan your day', async ({ page }) => {
@@ -23,7 +24,7 @@ test('replan and deadlines', async ({ page }) => {
   await saveScreenshots(page, 'plan-alerts');
   await pressControl(page, /Show$/);
   await saveScreenshots(page, 'plan-deadlines');
-  await pressControl(page, 'Back');
+  await leaveScreen(page);
   await pressControl(page, /Replan$/);
   await saveScreenshots(page, 'plan-replan');
 });

@@ -1,4 +1,5 @@
 import { findControl, openApp, pressControl, test, typeText } from '../previewTest';
+import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
 
 test('routines and their details', async ({ page }) => {
@@ -11,18 +12,18 @@ test('routines and their details', async ({ page }) => {
   await saveScreenshots(page, 'routines');
   await pressControl(page, /^Read,/);
   await saveScreenshots(page, 'routine-detail');
-  await pressControl(page, /^Monday 8 March/);
+  await pressControl(page, /^Monday 8 March./);
   await saveScreenshots(page, 'routine-amount');
   await pressControl(page, 'Close');
   await pressControl(page, 'Start timer');
   await saveScreenshots(page, 'routine-timer');
   await findControl(page, 'Delete routine').scrollIntoViewIfNeeded();
   await saveScreenshots(page, 'routine-daily-chart');
-  await pressControl(page, 'Back');
+  await leaveScreen(page);
   await pressControl(page, 'I slipped: No late coffee');
   await saveScreenshots(page, 'routines-slipped');
   await pressControl(page, /^No late coffee,/);
-  await pressControl(page, /^Monday 8 March/);
+  await pressControl(page, /^Monday 8 March./);
   await saveScreenshots(page, 'routine-day');
   await pressControl(page, /^Skipped/);
   await pressControl(page, /^Archive routine/);

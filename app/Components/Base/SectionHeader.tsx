@@ -13,10 +13,18 @@ export interface SectionHeaderProps {
   detail?: string;
   icon?: IconName;
   action?: LabeledAction;
+  /** `IconButton`s at the end of the row. */
+  trailing?: ReactNode;
 }
 
 /** Includes the spacing above and below it, so its container needs no gap. */
-export function SectionHeader({ title, detail, icon, action }: SectionHeaderProps): ReactNode {
+export function SectionHeader({
+  title,
+  detail,
+  icon,
+  action,
+  trailing,
+}: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       {icon && <Icon name={icon} size={17} color="accentText" />}
@@ -31,6 +39,7 @@ export function SectionHeader({ title, detail, icon, action }: SectionHeaderProp
         )}
       </View>
       {action && <TextButton {...action} />}
+      {trailing}
     </View>
   );
 }

@@ -17,6 +17,7 @@ interface DayCellProps extends TouchableProps {
   agenda?: DayAgenda;
   isSelected: boolean;
   isOutsideMonth?: boolean;
+  isCompact?: boolean;
 }
 
 export function DayCell({
@@ -24,6 +25,7 @@ export function DayCell({
   agenda,
   isSelected,
   isOutsideMonth,
+  isCompact,
   ...touchableProps
 }: DayCellProps): ReactNode {
   const styles = useStyles();
@@ -36,24 +38,33 @@ export function DayCell({
       aria-label={formatLongDate(date)}
       aria-selected={isSelected}
       accessibilityHint={itemKinds.length > 0 ? 'Has items' : undefined}
-      style={styles.cell}
+      style={[styles.cell, isCompact && styles.compactCell]}
       {...touchableProps}
     >
       <View
-        style={[styles.circle, isToday && styles.todayCircle, isSelected && styles.selectedCircle]}
+        style={[
+          styles.circle,
+          isCompact && styles.compactCircle,
+          isToday && styles.todayCircle,
+          isSelected && styles.selectedCircle,
+        ]}
       >
         <AppText
           isTabular
           variant={isOutsideMonth ? 'paragraph' : 'body'}
           color={isOutsideMonth ? 'textSecondary' : 'text'}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={[isToday && styles.todayNumber, isSelected && styles.selectedNumber]}
+          style={[
+            isCompact && styles.compactNumber,
+            isToday && styles.todayNumber,
+            isSelected && styles.selectedNumber,
+          ]}
         >
           {getDateParts(date).day}
         </AppText>
       </View>
       <View style={styles.dots}>
-        {itemKinds.map((kind) => (
+        {(isCompact ? itemKinds.slice(0, 1) : itemKinds).map((kind) => (
           <View
             key={kind}
             style={[styles.dot, { backgroundColor: colors[CATEGORIES[kind].color] }]}
@@ -74,6 +85,9 @@ const useStyles = createStyles(({ colors, tints }) => ({
     justifyContent: 'center',
     borderRadius: 17,
   },
+  compactCell: { minHeight: 38, gap: 2 },
+  compactCircle: { width: 28, height: 28 },
+  compactNumber: { fontSize: 13 },
   todayCircle: { backgroundColor: tints.accentText },
   selectedCircle: { backgroundColor: colors.accent },
   todayNumber: { color: colors.accentText },

@@ -20,6 +20,7 @@ interface MonthGridProps {
   monthDate: LocalDate;
   selectedDate?: LocalDate;
   agendas?: readonly DayAgenda[];
+  isCompact?: boolean;
   onSelect: (date: LocalDate) => void;
 }
 
@@ -27,6 +28,7 @@ export function MonthGrid({
   monthDate,
   selectedDate,
   agendas,
+  isCompact,
   onSelect,
 }: MonthGridProps): ReactNode {
   const { firstWeekday } = useLocalePreferences();
@@ -39,13 +41,14 @@ export function MonthGrid({
     <View>
       <WeekdayLabels />
       {weeks.map((dates) => (
-        <View key={dates[0]} style={[styles.week, agendas && styles.weekWithDots]}>
+        <View key={dates[0]} style={[styles.week, agendas && !isCompact && styles.weekWithDots]}>
           {dates.map((date) => (
             <DayCell
               key={date}
               date={date}
               agenda={agendas?.find((agenda) => agenda.date === date)}
               isSelected={date === selectedDate}
+              isCompact={isCompact}
               isOutsideMonth={getDateParts(date).month !== month}
               onPress={() => onSelect(date)}
             />

@@ -13,10 +13,7 @@ export function ChecklistEditor({ task }: { task: Task }): ReactNode {
       {checklist.map((item) => (
         <ChecklistItemRow key={item.id} taskId={id} item={item} />
       ))}
-      <NewChecklistItemRow
-        taskId={id}
-        placeholder={checklist.length === 0 ? 'Add a checklist' : 'Add a step'}
-      />
+      <NewChecklistItemRow taskId={id} autoFocus={checklist.length === 0} />
     </ListGroup>
   );
 }

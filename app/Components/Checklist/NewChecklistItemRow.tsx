@@ -13,11 +13,11 @@ import { getTask } from '@Store/getTask';
 
 interface NewChecklistItemRowProps {
   taskId: string;
-  placeholder: string;
+  autoFocus: boolean;
 }
 
 /** Adds the typed text on Return, which keeps the focus, and when the user leaves the field. */
-export function NewChecklistItemRow({ taskId, placeholder }: NewChecklistItemRowProps): ReactNode {
+export function NewChecklistItemRow({ taskId, autoFocus }: NewChecklistItemRowProps): ReactNode {
   const runtime = useRuntime();
   const executeCommand = useCommand();
 
@@ -37,7 +37,8 @@ export function NewChecklistItemRow({ taskId, placeholder }: NewChecklistItemRow
       <View style={styles.field}>
         <GrowingTextInput
           aria-label="New step"
-          placeholder={placeholder}
+          placeholder="Add a step"
+          autoFocus={autoFocus}
           value={value}
           errorMessage={validateChecklistText(value)}
           returnKeyType="next"

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { useTheme } from '@Contexts/ThemeContext';
+import { useSizeClass } from '@Hooks/useSizeClass';
 
 /** A dashed curve that points at the tab bar's center button. Renders nothing without a tab bar. */
 export function CaptureArrow(): ReactNode {
   const { colors } = useTheme();
-  if (useContext(BottomTabBarHeightContext) === undefined) return null;
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  if (useSizeClass() !== 'compact' || !isInTab) return null;
   return (
     <View aria-hidden style={styles.container}>
       <Svg width={80} height={150}>

@@ -9,6 +9,7 @@ import { Touchable } from '@Components/Base/Touchable';
 import { SPACING } from '@Constants/theme';
 import type { Routine } from '@Domain/Routines/routine';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useIsOpenInDetailPane } from '@Hooks/useListPane';
 
 export const ROUTINE_ICON_SIZE = 48;
 
@@ -32,8 +33,9 @@ export function RoutineCard({
   children,
 }: RoutineCardProps): ReactNode {
   const navigation = useAppNavigation();
+  const isInDetailPane = useIsOpenInDetailPane(routine.id);
   return (
-    <Card style={styles.card}>
+    <Card tint={isInDetailPane ? 'accentText' : undefined} style={styles.card}>
       <Touchable
         aria-label={`${routine.title}, ${statusLabel}`}
         style={styles.content}

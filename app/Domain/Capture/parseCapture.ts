@@ -11,6 +11,8 @@ export interface ParseCaptureOptions {
   now: Instant;
   dateOrder: DateOrder;
   projectTitles: readonly string[];
+  /** Existing names, which match even if they contain digits or punctuation, such as "5min". */
+  contextNames?: readonly string[];
   defaultEstimateMin: number;
   /** Ranges of removed chips. A token that overlaps one stays text. */
   ignoredRanges?: readonly TextRange[];
@@ -34,7 +36,7 @@ export function parseCapture(text: string, options: ParseCaptureOptions): Parsed
   const titleEnd = findTitleEnd(text);
   const titleText = text.slice(0, titleEnd);
   const scannedTokens = scanTokens(
-    { text: titleText, today: toLocalDate(now), dateOrder, projectTitles },
+    { text: titleText, today: toLocalDate(now), dateOrder, projectTitles, contextNames: options.contextNames ?? [] },
     ignoredRanges,
   );
   const allowedTokens = scannedTokens.filter(
@@ -46,13 +48,14 @@ export function parseCapture(text: string, options: ParseCaptureOptions): Parsed
   const contextNames = tokens
     .filter((token) => token.kind === 'context')
     .map((token) => token.name);
+  const title = titleWithoutTokens || titleText.trim();
   return {
-    title: titleWithoutTokens || titleText.trim(),
+    title,
     notes: text.slice(titleEnd).trim(),
     contextNames: [...new Set(contextNames)],
     projectTitle: findToken(tokens, 'project')?.title ?? null,
     hasRejectedProject: allowedTokens.length < scannedTokens.length,
     tokens,
-    ...resolveSchedule(titleText, tokens, now, defaultEstimateMin),
+    ...resolveSchedule({ text: titleText, title, tokens }, now, defaultEstimateMin),
   };
 }

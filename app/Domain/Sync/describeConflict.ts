@@ -1,9 +1,11 @@
 import { CATEGORIES } from '@Constants/categories';
 import { RECORD_LABELS } from '@Domain/Backup/recordLabels';
 import { resolveContexts } from '@Domain/Contexts/contextIndex';
+import { parseInkDocument } from '@Domain/Ink/inkDocument';
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import { isDeleted, type SyncedRecord } from '@Domain/Records/syncedRecord';
 import type { ChecklistItem } from '@Domain/Tasks/task';
+import { formatCount } from '@Domain/Text/formatCount';
 import type { DateFormatter } from '@Domain/Time/dateFormatter';
 import { formatDuration } from '@Domain/Time/formatDuration';
 
@@ -30,6 +32,10 @@ function createFieldFormats(
 ): Record<string, FieldFormat> {
   const formatChecklist = (items: ChecklistItem[]): string =>
     items.map((item) => (item.isCompleted ? `${item.title} (done)` : item.title)).join('\n');
+  const formatInk = (data: string): string => {
+    const document = parseInkDocument(data);
+    return document ? formatCount(document.strokes.length, 'stroke') : 'Can’t be shown';
+  };
   const formatContexts = (ids: string[]): string =>
     resolveContexts(ids, contexts)
       .map((context) => `@${context.name}`)
@@ -38,6 +44,7 @@ function createFieldFormats(
     title: ['Title', String],
     name: ['Name', String],
     notes: ['Notes', String],
+    data: ['Handwriting', formatInk],
     status: ['Status', (status: string) => STATUS_LABELS[status]?.label],
     flagged: ['Flag', (isFlagged: boolean) => (isFlagged ? 'Flagged' : 'Not flagged')],
     checklist: ['Checklist', formatChecklist],

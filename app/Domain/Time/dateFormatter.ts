@@ -38,9 +38,9 @@ export function formatWeekday(weekday: Weekday, width: 'long' | 'short' = 'long'
     .format(width === 'long' ? 'dddd' : 'ddd');
 }
 
-/** Formats as "March 2027". */
-export function formatMonth(date: LocalDate): string {
-  return toUtcMoment(date).format('MMMM YYYY');
+/** Formats as "March 2027" or "Mar 2027". */
+export function formatMonth(date: LocalDate, width: 'long' | 'short' = 'long'): string {
+  return toUtcMoment(date).format(width === 'long' ? 'MMMM YYYY' : 'MMM YYYY');
 }
 
 function getMeridiem(time: ClockTime): string {

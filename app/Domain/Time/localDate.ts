@@ -23,6 +23,7 @@ export interface DateParts {
 }
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 const UTC_DAY_MS = 86_400_000;
 
 export function padTwoDigits(value: number): string {
@@ -78,6 +79,15 @@ export function getWeekday(date: LocalDate): Weekday {
 /** Returns the first `weekday` strictly after `date`. */
 export function findNextWeekday(date: LocalDate, weekday: Weekday): LocalDate {
   return addDays(date, ((weekday - getWeekday(date) + 6) % DAYS_PER_WEEK) + 1);
+}
+
+/** Returns the first `weekday` on or after `date`. */
+export function findWeekdayFrom(date: LocalDate, weekday: Weekday): LocalDate {
+  return addDays(date, (weekday - getWeekday(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+}
+
+export function getLaterDate(first: LocalDate, second: LocalDate = first): LocalDate {
+  return first > second ? first : second;
 }
 
 export function listWeekdays(firstWeekday: Weekday): Weekday[] {

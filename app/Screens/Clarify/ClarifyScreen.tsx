@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useRowHighlight } from '@Hooks/useListPane';
 import type { ScreenProps } from '@Types/navigation';
 
 import { ClarifyItem } from './Components/ClarifyItem';
@@ -9,6 +10,7 @@ import { useClarifyQueue } from './hooks/useClarifyQueue';
 export function ClarifyScreen({ route }: ScreenProps<'Clarify'>): ReactNode {
   const queue = useClarifyQueue(route.params?.firstTaskId);
   const task = queue.currentTask;
+  useRowHighlight(task?.id);
   return task ? (
     <ClarifyItem key={task.id} task={task} queue={queue} />
   ) : (

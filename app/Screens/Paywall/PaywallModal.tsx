@@ -6,6 +6,7 @@ import type { PaywallRequest } from '@Contexts/PaywallContext';
 import { createStyles } from '@Hooks/createStyles';
 import { useEntitlement } from '@Hooks/useEntitlement';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
+import { useShortcutBlocker } from '@Hooks/useShortcutHandler';
 import { useSingleSubmit } from '@Hooks/useSingleSubmit';
 
 import { PaywallScreen } from './PaywallScreen';
@@ -26,6 +27,7 @@ export function PaywallModal({
     return true;
   });
   useHardwareBack(true, closePaywall);
+  useShortcutBlocker(true);
 
   return (
     <Animated.View

@@ -174,6 +174,7 @@ describe('repeats and checklists', () => {
   test('a step that is still being typed is saved on leaving', async () => {
     const readTask = await openTask();
 
+    await pressControl('Checklist');
     await typeText('New step', 'Passport');
     await pressControl('Add step');
     await typeText('New step', 'Charger');

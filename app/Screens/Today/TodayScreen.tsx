@@ -7,20 +7,22 @@ import { Chip } from '@Components/Base/Chip';
 import { IconButton } from '@Components/Base/IconButton';
 import { CalendarAccessBanner } from '@Components/Calendar/CalendarAccessBanner';
 import { DayStrip } from '@Components/Calendar/DayStrip';
+import { CorruptRowBanner } from '@Components/Feedback/CorruptRowBanner';
 import { CALENDAR_DRAWING } from '@Components/Feedback/drawings';
 import { EmptyState } from '@Components/Feedback/EmptyState';
 import { FocusButton } from '@Components/Focus/FocusButton';
 import { Screen } from '@Components/Layout/Screen';
-import { TodayRoutinesSection } from '@Components/Routines/TodayRoutinesSection';
 import { NotificationAccessBanner } from '@Components/Notifications/NotificationAccessBanner';
 import { FreeIntervalRow } from '@Components/Planning/FreeIntervalRow';
 import { PlanningOverview } from '@Components/Planning/PlanningOverview';
+import { TodayRoutinesSection } from '@Components/Routines/TodayRoutinesSection';
 import { SearchButton } from '@Components/Search/SearchButton';
 import { TrialEndingBanner } from '@Components/Subscription/TrialEndingBanner';
 import { TaskList } from '@Components/Tasks/TaskList';
 import { listItemKinds } from '@Domain/Agenda/dayAgenda';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useSizeClass } from '@Hooks/useSizeClass';
 import { useDateFormatter, useToday } from '@Hooks/useTime';
 import type { TabParamList } from '@Types/navigation';
 
@@ -34,6 +36,7 @@ export function TodayScreen({
 }: BottomTabScreenProps<TabParamList, 'Today'>): ReactNode {
   const appNavigation = useAppNavigation();
   const today = useToday();
+  const hasSidebarCalendar = useSizeClass() === 'expanded';
   const date = route.params?.date ?? today;
   const { weekAgendas, agenda, calendarStatus, sections, shouldSuggestNextStep } =
     useDayOverview(date);
@@ -70,11 +73,15 @@ export function TodayScreen({
         </>
       }
     >
-      <DayStrip agendas={weekAgendas} selectedDate={date} onSelect={selectDate} />
+      {!hasSidebarCalendar && (
+        <DayStrip agendas={weekAgendas} selectedDate={date} onSelect={selectDate} />
+      )}
       <TaskList
         sections={sections}
+        headerTasks={agenda.timedItems.flatMap((item) => (item.kind === 'task' ? item.task : []))}
         header={
           <View style={styles.overview}>
+            <CorruptRowBanner />
             <CalendarAccessBanner status={calendarStatus} />
             <NotificationAccessBanner isDismissible />
             <TrialEndingBanner />

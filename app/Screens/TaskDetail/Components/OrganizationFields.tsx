@@ -65,17 +65,19 @@ export function OrganizationFields({ task }: { task: Task }): ReactNode {
           />
         }
       />
-      <PropertyRow
-        title="Area"
-        icon="layers-outline"
-        value={area?.title}
-        sheet={
-          <AreaSheet
-            selectedAreaId={area?.id}
-            onSelect={(areaId) => updateTask(task.id, { areaId })}
-          />
-        }
-      />
+      {area && (
+        <PropertyRow
+          title="Area"
+          icon="layers-outline"
+          value={area.title}
+          sheet={
+            <AreaSheet
+              selectedAreaId={area.id}
+              onSelect={(areaId) => updateTask(task.id, { areaId })}
+            />
+          }
+        />
+      )}
     </ListGroup>
   );
 }

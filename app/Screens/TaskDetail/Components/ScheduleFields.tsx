@@ -8,6 +8,7 @@ import { ReminderRow } from '@Components/Notifications/ReminderRow';
 import { DurationSheet } from '@Components/Pickers/DurationSheet';
 import { RepeatRow } from '@Components/Recurrence/RepeatRow';
 import { TimeSlotSheet } from '@Components/Tasks/TimeSlotSheet';
+import { isTaskDeferred } from '@Domain/Tasks/availability';
 import { isTaskOpen, type Task } from '@Domain/Tasks/task';
 import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { createEstimatePatch, hasTimeSlot } from '@Domain/Tasks/timeSlot';
@@ -48,8 +49,8 @@ export function ScheduleFields({ task }: { task: Task }): ReactNode {
         onChange={(due) => updateTask(task.id, { due })}
         onClear={() => updateTask(task.id, { due: undefined }, 'Due date removed')}
       />
-      {isTaskActionable(task) && <DeferRow task={task} />}
-      {isTaskActionable(task) && <RepeatRow task={task} />}
+      {isTaskActionable(task) && isTaskDeferred(task, today) && <DeferRow task={task} />}
+      {isTaskActionable(task) && task.recurrence && <RepeatRow task={task} />}
       <PropertyRow
         title="Estimate"
         icon="hourglass-outline"
