@@ -21,6 +21,19 @@ test('a 45-minute task dragged to 10:00 appears once in Day, Week and Month', as
   await expect(findControl(page, /^Back up the photos/)).toHaveCount(1);
 });
 
+test.describe('beside the tablet sidebar', () => {
+  test.use({ viewport: { width: 1194, height: 834 } });
+
+  test('a task lands in the column under the finger', async ({ page }) => {
+    await pressControl(page, 'Week');
+    const startPoint = await getDrawerCardPoint(page, 'Back up the photos');
+
+    await dragWithLongPress(page, startPoint, await getHourPoint(page, '10:00', 'Saturday'));
+
+    await expect(page.getByText('Scheduled for Saturday 10:00–10:45')).toBeVisible();
+  });
+});
+
 test('a block moves to another day in Week', async ({ page }) => {
   await pressControl(page, 'Week');
   const startPoint = await getPoint(findControl(page, BUDGET_BLOCK));

@@ -1,6 +1,7 @@
 import { getDrawerCardPoint, getHourPoint, openCalendar } from '../calendarPage';
 import { findControl, openApp, pressControl, test, typeText } from '../previewTest';
 import { getPoint, startLongPress } from '../touchInput';
+import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
 
 test('day, week and month', async ({ page }) => {
@@ -52,7 +53,7 @@ test('empty calendar without access on a 23-hour day', async ({ page }) => {
   await saveScreenshots(page, 'calendar-empty');
   await pressControl(page, 'Month');
   await saveScreenshots(page, 'calendar-month-empty');
-  await pressControl(page, 'Back');
+  await leaveScreen(page);
   await pressControl(page, /^Class schedule/);
   await saveScreenshots(page, 'classes-empty');
   await pressControl(page, 'Add a class');
@@ -76,22 +77,5 @@ test.describe('with a 12-hour clock', () => {
     await saveScreenshots(page, 'calendar-crowded-day');
     await pressControl(page, 'Week');
     await saveScreenshots(page, 'calendar-crowded-week');
-  });
-});
-
-test.describe('at tablet width', () => {
-  test.use({ viewport: { width: 1194, height: 834 } });
-
-  test('calendar and class schedule', async ({ page }) => {
-    await openCalendar(page);
-    await saveScreenshots(page, 'calendar-wide-day');
-    await pressControl(page, 'Week');
-    await saveScreenshots(page, 'calendar-wide-week');
-    await pressControl(page, 'Month');
-    await saveScreenshots(page, 'calendar-wide-month');
-    await openApp(page);
-    await pressControl(page, 'Browse');
-    await pressControl(page, /^Class schedule/);
-    await saveScreenshots(page, 'classes-wide');
   });
 });

@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createInterval, createTask } from '@test/factories';
+import { createEvent, createInterval, createTask } from '@test/factories';
 import { failNextWrite } from '@test/failNextWrite';
 import { renderApp } from '@test/renderApp';
 import { advanceTime, pressControl } from '@test/userActions';
@@ -109,6 +109,25 @@ test('a drop that cannot be saved is reported', async () => {
   await dragTask('schedule', DRAWER_Y, getHourY(10));
 
   expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
+});
+
+test('an event and a short task that start together can both be opened', async () => {
+  const events = [createEvent({ title: 'Workshop', ...createInterval('13:00', '15:00') })];
+  const { services } = await openCalendar(createInterval('13:00', '13:15'), { events });
+
+  await pressControl('Workshop, 13:00–15:00');
+  await pressControl('Report, 13:00–13:15');
+
+  expect(services.deviceCalendar.openedEvents).toEqual(events);
+  expect(screen.getByLabelText('When, Today 13:00–13:15')).toBeOnTheScreen();
+});
+
+test('the calendar leads to Plan Your Day', async () => {
+  await openCalendar();
+
+  await pressControl('Plan today');
+
+  expect(screen.getByLabelText(/^Confirm/)).toBeOnTheScreen();
 });
 
 describe('without dragging', () => {

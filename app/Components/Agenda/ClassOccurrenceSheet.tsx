@@ -39,7 +39,7 @@ export function ClassOccurrenceSheet({ item }: { item: ClassAgendaItem }): React
     <>
       <SheetHeader
         title={title}
-        subtitle={[dateLabel, formatTimeRange(item), location].filter(Boolean).join(' · ')}
+        subtitle={[`${dateLabel} · ${formatTimeRange(item)}`, location].filter(Boolean).join('\n')}
       />
       <ListGroup>
         <ListRow title="Edit class" icon="create-outline" onPress={editClass} />

@@ -99,6 +99,10 @@ test.each([
   expect(findDropTarget(createDrag(subject, { y: 450 }), SCROLL_OFFSET)).toEqual({ kind });
 });
 
+test('a drag continues when the grid has scrolled by exactly the pointer distance', () => {
+  expect(hasDragMoved(createDrag(DRAWER_TASK, { y: 40 }), SCROLL_OFFSET + 60)).toBe(true);
+});
+
 test('a movement of 3 points is not a drag', () => {
   expect(hasDragMoved(createDrag(BLOCK, { y: 103 }), SCROLL_OFFSET)).toBe(false);
 });

@@ -67,8 +67,9 @@ function getContentTranslationY(drag: DragState, scrollOffset: number): number {
 /** A long press without movement must not snap a task to the nearest step. */
 export function hasDragMoved(drag: DragState, scrollOffset: number): boolean {
   'worklet';
-  const translationX = drag.pointer.x - drag.startPointer.x;
-  return Math.hypot(translationX, getContentTranslationY(drag, scrollOffset)) >= MIN_DRAG_DISTANCE;
+  const { pointer, startPointer, startScrollOffset } = drag;
+  const pointerDistance = Math.hypot(pointer.x - startPointer.x, pointer.y - startPointer.y);
+  return pointerDistance + Math.abs(scrollOffset - startScrollOffset) >= MIN_DRAG_DISTANCE;
 }
 
 function getDraggedRange(drag: DragState, scrollOffset: number): MinuteRange {
