@@ -1,4 +1,4 @@
-import { getCalendarPermissions, listEvents } from 'expo-calendar';
+import { getCalendarPermissions, getCalendars, listEvents } from 'expo-calendar';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
@@ -14,7 +14,9 @@ jest.mock('expo-calendar', () => ({
   EntityTypes: { EVENT: 'event' },
   EventStatus: { CANCELED: 'canceled' },
   getCalendarPermissions: jest.fn(async () => ({ status: 'granted' })),
-  getCalendars: async () => [{ id: 'work', title: 'Work', ownerAccount: 'owner@example.com' }],
+  getCalendars: jest.fn(async () => [
+    { id: 'work', title: 'Work', ownerAccount: 'owner@example.com' },
+  ]),
   listEvents: jest.fn(),
 }));
 jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn() }));
@@ -27,7 +29,7 @@ function mockNativeEvent({ attendees = [], ...fields }) {
     startDate: new Date('2027-01-15T09:00'),
     endDate: new Date('2027-01-15T10:00'),
   };
-  listEvents.mockResolvedValue([{ ...defaults, ...fields, getAttendees: async () => attendees }]);
+  listEvents.mockResolvedValue([{ ...defaults, getAttendees: async () => attendees, ...fields }]);
 }
 
 function listEventsOn(date: string) {
@@ -64,6 +66,22 @@ test('keeps an event busy that another attendee declined', async () => {
   mockNativeEvent({ attendees: [{ email: 'other@example.com', status: 'declined' }] });
 
   expect(await listEventsOn('2027-01-15')).toMatchObject([{ status: 'busy' }]);
+});
+
+test('keeps an event busy whose attendees cannot be read', async () => {
+  mockNativeEvent({
+    getAttendees: () => Promise.reject(new Error('Attendees could not be found')),
+  });
+
+  expect(await listEventsOn('2027-01-15')).toMatchObject([{ status: 'busy' }]);
+});
+
+test('lists a calendar that has neither a title nor an account', async () => {
+  getCalendars.mockResolvedValueOnce([{ id: 'local', title: null, source: null }]);
+
+  expect(await expoDeviceCalendar.listCalendars()).toMatchObject([
+    { title: 'Untitled calendar', accountName: '' },
+  ]);
 });
 
 test('lists no events without permission', async () => {

@@ -56,10 +56,11 @@ export const expoDeviceCalendar: DeviceCalendar = {
     const hasDefault =
       Platform.OS === 'ios' && calendars.some((calendar) => calendar.allowsModifications);
     const defaultCalendarId = hasDefault ? getDefaultCalendarSync().id : undefined;
+    // Despite their types, `title` and `source` can be null on Android.
     return calendars.map((calendar) => ({
       id: calendar.id,
-      title: calendar.title,
-      accountName: calendar.source.name,
+      title: calendar.title || 'Untitled calendar',
+      accountName: calendar.source?.name ?? '',
       color: calendar.color ?? undefined,
       isWritable: calendar.allowsModifications,
       isDefault: calendar.id === defaultCalendarId || calendar.isPrimary === true,

@@ -25,7 +25,9 @@ async function getEventStatus(
   ownerAccount: string | undefined,
 ): Promise<CalendarEvent['status']> {
   if (event.status === EventStatus.CANCELED) return 'canceled';
-  const isDeclined = (await event.getAttendees()).some((attendee) => {
+  // One event with an unreadable attendee must not hide all the others.
+  const attendees = await event.getAttendees().catch(() => []);
+  const isDeclined = attendees.some((attendee) => {
     const isCurrentUser =
       Platform.OS === 'ios' ? attendee.isCurrentUser : attendee.email === ownerAccount;
     return isCurrentUser && attendee.status === AttendeeStatus.DECLINED;

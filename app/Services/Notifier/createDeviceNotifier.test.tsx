@@ -33,7 +33,12 @@ function createNotifier({
     getNotificationSettings: getSettings,
     requestPermission: getSettings,
     getInitialNotification: async () => null,
-    getNotificationCategories: async () => [{ id: 'actions:Add 1' }],
+    getNotificationCategories: async () => [
+      {
+        id: 'actions:Add 1',
+        actions: [{ id: '0', title: 'Add 1', foreground: true, input: false }],
+      },
+    ],
     setNotificationCategories: jest.fn(async () => undefined),
     createChannel: jest.fn(async () => undefined),
     createTriggerNotification: jest.fn(async () => undefined),
@@ -160,11 +165,11 @@ if (isAndroid) {
     expect(press).toEqual({ notification: createNotification() });
   });
 } else {
-  test('adds a category whose buttons open the app, and keeps the existing ones', async () => {
+  test('adds a category whose buttons open the app, and keeps existing buttons plain', async () => {
     const { payload } = await scheduleTrigger(createNotifier());
 
     expect(nativeModule.setNotificationCategories).toHaveBeenCalledWith([
-      { id: 'actions:Add 1' },
+      { id: 'actions:Add 1', actions: [{ id: '0', title: 'Add 1', foreground: true }] },
       { id: payload.ios.categoryId, actions: [{ id: '0', title: 'Done', foreground: true }] },
     ]);
   });

@@ -19,6 +19,7 @@ import type { KeyValueStore } from '@Services/KeyValueStore/KeyValueStore';
 import {
   fromNotifeeNotification,
   fromNotifeePress,
+  rebuildIosCategory,
   toAndroidChannel,
   toIosCategory,
   toNotifeeNotification,
@@ -31,12 +32,16 @@ function parseEntries(entries: { notification?: Notification }[]): LocalNotifica
   return entries.flatMap(({ notification }) => fromNotifeeNotification(notification) ?? []);
 }
 
+async function listIosCategories(): Promise<IOSNotificationCategory[]> {
+  return (await notifee.getNotificationCategories()).map(rebuildIosCategory);
+}
+
 export function createDeviceNotifier(keyValueStore: KeyValueStore, clock: Clock): Notifier {
   let iosCategories: Promise<IOSNotificationCategory[]> | undefined;
 
   /** Setting categories replaces all of them, and delivered notifications still use the old ones. */
   async function addIosCategory(category: IOSNotificationCategory): Promise<void> {
-    const categories = await (iosCategories ??= notifee.getNotificationCategories());
+    const categories = await (iosCategories ??= listIosCategories());
     if (categories.some(({ id }) => id === category.id)) return;
     categories.push(category);
     await notifee.setNotificationCategories(categories);

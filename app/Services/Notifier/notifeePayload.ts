@@ -32,15 +32,22 @@ export function toAndroidChannel(kind: NotificationKind): AndroidChannel {
 }
 
 /** On iOS, buttons belong to a category. They open the app, since no JavaScript runs without it. */
-export function toIosCategory({ actions = [] }: LocalNotification): IOSNotificationCategory {
+function createIosCategory(labels: string[]): IOSNotificationCategory {
   return {
-    id: `actions:${actions.map(({ label }) => label).join()}`,
-    actions: actions.map(({ label }, index) => ({
-      id: `${index}`,
-      title: label,
-      foreground: true,
-    })),
+    id: `actions:${labels.join()}`,
+    actions: labels.map((title, index) => ({ id: `${index}`, title, foreground: true })),
   };
+}
+
+export function toIosCategory({ actions = [] }: LocalNotification): IOSNotificationCategory {
+  return createIosCategory(actions.map(({ label }) => label));
+}
+
+/** Notifee lists a plain button with `input: false`, and registers that value as a text field. */
+export function rebuildIosCategory({
+  actions = [],
+}: IOSNotificationCategory): IOSNotificationCategory {
+  return createIosCategory(actions.map(({ title }) => title));
 }
 
 /** Notifee parses Android text as HTML. */

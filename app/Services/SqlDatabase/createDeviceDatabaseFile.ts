@@ -1,11 +1,10 @@
 import { File, Paths } from 'expo-file-system';
-import { defaultDatabaseDirectory, openDatabaseSync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import Share from 'react-native-share';
 
 import type { DatabaseFile, SqlDatabase } from './SqlDatabase';
 
-function openConnection(databaseName: string): SqlDatabase {
-  const connection = openDatabaseSync(databaseName);
+function createSqlDatabase(connection: SQLiteDatabase): SqlDatabase {
   connection.execSync('PRAGMA journal_mode = WAL');
   return {
     executeScript: (sql) => connection.execSync(sql),
@@ -44,8 +43,11 @@ async function shareFile(databaseName: string): Promise<void> {
 }
 
 export function createDeviceDatabaseFile(databaseName: string): DatabaseFile {
+  // On Android, all objects for one file share a native connection, which closes when any of them
+  // is garbage-collected. A retry must therefore reuse the first object.
+  let connection: SQLiteDatabase | undefined;
   return {
-    openConnection: () => openConnection(databaseName),
+    openConnection: () => createSqlDatabase((connection ??= openDatabaseSync(databaseName))),
     shareFile: () => shareFile(databaseName),
   };
 }

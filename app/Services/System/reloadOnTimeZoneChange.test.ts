@@ -1,0 +1,27 @@
+import { reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
+import { AppState } from 'react-native';
+
+import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
+
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn() } }));
+
+test.each([
+  ['America/New_York', ['active'], 1],
+  ['America/New_York', ['active', 'inactive', 'active'], 1],
+  ['America/New_York', ['active', 'background'], 0],
+  ['Europe/Berlin', ['active'], 0],
+])('started in Berlin, now in %s, states %p reload %i times', (timeZone, states, expectedCount) => {
+  jest.useFakeTimers().clearAllMocks();
+  getCalendars.mockReturnValue([{ timeZone: 'Europe/Berlin' }]);
+  reloadOnTimeZoneChange();
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  getCalendars.mockReturnValue([{ timeZone }]);
+  states.forEach(emitAppState);
+  jest.runAllTimers();
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
+});
