@@ -38,6 +38,26 @@ test('beyond 50, keeps focus, then digests, then the earliest reminders', () => 
   expect(ids.slice(49)).toEqual(['taskReminder:87']);
 });
 
+function createSeries(kind, count, intervalMin) {
+  return Array.from({ length: count }, (_, index) =>
+    createNotification(kind, (index + 1) * intervalMin),
+  );
+}
+
+test('a long focus session displaces neither the digest nor a reminder for tomorrow', () => {
+  const others = [createNotification('digest', 9_000), createNotification('taskReminder', 1_440)];
+  const candidates = [...createSeries('focusBoundary', 60, 15), ...others];
+
+  expect(selectExpectedNotifications(candidates, NOW)).toEqual(expect.arrayContaining(others));
+});
+
+test('reminders for later weeks do not displace the end of a long focus session', () => {
+  const boundaries = createSeries('focusBoundary', 23, 15);
+  const candidates = [...createSeries('routineReminder', 60, 1_440), ...boundaries];
+
+  expect(selectExpectedNotifications(candidates, NOW)).toContain(boundaries.at(-1));
+});
+
 test('drops past notifications, except a running countdown', () => {
   const countdown = createNotification('focusCountdown', -5, { countdownEndsAt: NOW + 1 });
   const candidates = [

@@ -8,15 +8,9 @@ const MAX_SCHEDULED_COUNT = 50;
 /** Android delivers an inexact alarm up to this long after its time. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
-/** Lower values are scheduled first. Within one value, earlier notifications are. */
-const PRIORITIES: Record<NotificationKind, number> = {
-  focusCountdown: 0,
-  focusBoundary: 0,
-  digest: 1,
-  reviewReminder: 2,
-  taskReminder: 2,
-  routineReminder: 2,
-};
+/** A countdown and a boundary for each of the next eight focus phases. */
+const NEAR_FOCUS_COUNT = 16;
+const NEAR_REMINDER_RANGE_MS = 48 * HOUR_MS;
 
 /** The kinds that leave the screen when their subject is finished or moved. */
 const RETRACTABLE_KINDS: NotificationKind[] = ['taskReminder', 'routineReminder', 'focusCountdown'];
@@ -26,18 +20,30 @@ export interface DeviceNotifications {
   delivered: LocalNotification[];
 }
 
-/** Returns the notifications that the device should have scheduled at `now`. */
+/**
+ * Returns the notifications that the device should have scheduled at `now`. Neither a long focus
+ * session nor a long list of reminders can displace the other's next notifications.
+ */
 export function selectExpectedNotifications(
   candidates: readonly LocalNotification[],
   now: Instant,
 ): LocalNotification[] {
-  return candidates
+  const upcoming = candidates
     .filter(({ triggerAt, countdownEndsAt }) => (countdownEndsAt ?? triggerAt) > now)
-    .sort(
-      (first, second) =>
-        PRIORITIES[first.kind] - PRIORITIES[second.kind] || first.triggerAt - second.triggerAt,
-    )
-    .slice(0, MAX_SCHEDULED_COUNT);
+    .sort((first, second) => first.triggerAt - second.triggerAt);
+  const selectKinds = (...kinds: NotificationKind[]): LocalNotification[] =>
+    upcoming.filter(({ kind }) => kinds.includes(kind));
+  const reminders = selectKinds('taskReminder', 'routineReminder', 'reviewReminder');
+  // In descending priority. A `Set` keeps the first position of a repeated element.
+  const prioritized = new Set([
+    ...selectKinds('focusCountdown', 'focusBoundary').slice(0, NEAR_FOCUS_COUNT),
+    ...selectKinds('digest'),
+    ...reminders.filter(({ triggerAt }) => triggerAt - now <= NEAR_REMINDER_RANGE_MS),
+    ...selectKinds('focusBoundary'),
+    ...reminders,
+    ...selectKinds('focusCountdown'),
+  ]);
+  return [...prioritized].slice(0, MAX_SCHEDULED_COUNT);
 }
 
 /** Returns the elements of `expected` that the device lacks, or has with other content. */
