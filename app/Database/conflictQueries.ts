@@ -21,7 +21,7 @@ export function deleteConflict(database: SqlDatabase, { type, record }: SyncConf
 
 export function countConflicts(database: SqlDatabase): number {
   const [row] = database.queryRows<{ total: number }>(
-    'SELECT COUNT(*) AS total FROM sync_conflict',
+    'SELECT COUNT(*) AS total FROM sync_conflict WHERE json_valid(data)',
   );
   return row?.total ?? 0;
 }
@@ -30,7 +30,7 @@ export function countConflicts(database: SqlDatabase): number {
 export function readConflicts(database: SqlDatabase, limit: number): SyncConflict[] {
   return database
     .queryRows<{ type: string; data: string }>(
-      'SELECT type, data FROM sync_conflict ORDER BY updated_at DESC LIMIT ?',
+      'SELECT type, data FROM sync_conflict WHERE json_valid(data) ORDER BY updated_at DESC LIMIT ?',
       [limit],
     )
     .map(({ type, data }) => ({ type, record: JSON.parse(data) }) as SyncConflict);

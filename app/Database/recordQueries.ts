@@ -1,21 +1,29 @@
 import type { RecordByType, RecordType } from '@Domain/Records/recordTypes';
 import type { SqlDatabase, SqlValue } from '@Services/SqlDatabase/SqlDatabase';
 
+import { insertCorruptRow } from './corruptRowQueries';
 import { RECORD_TABLES } from './recordTables';
 
-/** `clauses` is constant SQL that follows the table name. Values go in `parameters`. */
+/**
+ * `clauses` is constant SQL that follows the table name. Values go in `parameters`. A row that is
+ * not JSON is recorded in `corrupt_row` and omitted, so that it cannot hide the others.
+ */
 export function queryRecords<Type extends RecordType>(
   database: SqlDatabase,
   type: Type,
   clauses: string,
   parameters: SqlValue[] = [],
 ): RecordByType[Type][] {
-  return database
-    .queryRows<{ data: string }>(
-      `SELECT data FROM ${RECORD_TABLES[type].name} ${clauses}`,
-      parameters,
-    )
-    .map((row) => JSON.parse(row.data) as RecordByType[Type]);
+  const sql = `SELECT data FROM ${RECORD_TABLES[type].name} ${clauses}`;
+  const records: RecordByType[Type][] = [];
+  for (const { data } of database.queryRows<{ data: string }>(sql, parameters)) {
+    try {
+      records.push(JSON.parse(data));
+    } catch {
+      insertCorruptRow(database, type, data);
+    }
+  }
+  return records;
 }
 
 /** Returns the stored versions of `ids`, tombstones included. */

@@ -6,9 +6,12 @@ import type { StoreRuntime } from '@Store/storeRuntime';
 
 import type { BackgroundTask } from '../backgroundTask';
 
-function ensureTrialRecord(runtime: StoreRuntime): void {
-  const startedAt = runtime.services.billing.getEntitlement().trialStartedAt;
+/** The database and the key-value store each restore the start if the other has lost it. */
+function reconcileTrialStart(runtime: StoreRuntime): void {
+  const { billing } = runtime.services;
   const trials = readOpenRecords(runtime.database, 'trial');
+  for (const trial of trials) billing.backdateTrial(trial.startedAt);
+  const startedAt = billing.getEntitlement().trialStartedAt;
   if (trials.some((trial) => trial.startedAt <= startedAt)) return;
   runCommand(runtime, (_records, commandContext) => [
     { type: 'trial', record: { ...createSyncedRecord(commandContext), startedAt } },
@@ -24,7 +27,7 @@ export function watchTrialRecords(runtime: StoreRuntime): BackgroundTask {
   }
 
   try {
-    ensureTrialRecord(runtime);
+    reconcileTrialStart(runtime);
   } catch {
     // A full disk must not prevent the app from starting. The next start writes the record.
   }

@@ -13,8 +13,8 @@ export interface SyncStore {
   /** Resolves with `undefined` when nothing readable remains after `since`. */
   pull(since: string | undefined): Promise<PullPage | undefined>;
   push(records: readonly RecordChange[]): Promise<void>;
-  /** Returns whether `pull` has skipped data from another device. The next cycle retries it. */
-  hasUnreadableData(): boolean;
+  /** Returns the batches of other devices that `pull` has skipped. The next cycle retries them. */
+  listUnreadableNames(): string[];
   /** Returns the records whose uploaded copy is missing, unreadable or due for compaction. */
   listKeysToRewrite(): RecordKey[];
   /** Deletes this device's superseded uploads. Call it only after all pushes have succeeded. */

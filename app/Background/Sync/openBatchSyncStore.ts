@@ -49,7 +49,9 @@ export async function openBatchSyncStore(context: CycleContext): Promise<SyncSto
 
   // False for a first sync, a new device id, a different location and an erased location.
   const hasUploads = findUnreferencedBatches(database, ownBatchNames).length < ownBatchNames.length;
-  if (!hasUploads) markAllRecordsForUpload(database);
+  // Uploads without a sequence mean that the key-value store, with the sync queue, was lost.
+  const hasSequence = context.stateStore.getState().lastSequence > 0;
+  if (!hasUploads || !hasSequence) markAllRecordsForUpload(database);
 
   async function readRecords(name: string): Promise<RecordChange[] | undefined> {
     try {
@@ -106,6 +108,6 @@ export async function openBatchSyncStore(context: CycleContext): Promise<SyncSto
     push,
     listKeysToRewrite,
     deleteSupersededData,
-    hasUnreadableData: () => [...unreadableNames].some((name) => !ownBatchNames.includes(name)),
+    listUnreadableNames: () => [...unreadableNames].filter((name) => !ownBatchNames.includes(name)),
   };
 }

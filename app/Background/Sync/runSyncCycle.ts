@@ -1,3 +1,4 @@
+import { countCorruptRows } from '@Database/corruptRowQueries';
 import { readStoredVersions } from '@Database/recordQueries';
 import { splitIntoChunks } from '@Domain/Collections/splitIntoChunks';
 import type { RecordChange } from '@Domain/Records/recordTypes';
@@ -8,6 +9,7 @@ import {
   type RecordKey,
 } from '@Domain/Sync/recordKey';
 import { SyncError } from '@Domain/Sync/syncError';
+import { HOUR_MS } from '@Domain/Time/instant';
 import type { Commit } from '@Store/commit';
 import type { StoreRuntime } from '@Store/storeRuntime';
 
@@ -18,6 +20,9 @@ import type { SyncStore } from './SyncStore';
 
 /** Bounds the synchronous work between two requests, on this device and on the receiving one. */
 const MAX_PUSH_RECORD_COUNT = 250;
+
+/** A device in use replaces its unreadable batch. After this long, its device counts as retired. */
+const UNREADABLE_WARNING_DURATION_MS = 7 * 24 * HOUR_MS;
 
 function readCurrentRecords({ database }: StoreRuntime, keys: RecordKey[]): RecordChange[] {
   return [...new Set(keys.map((key) => key.type))].flatMap((type) => {
@@ -49,6 +54,26 @@ async function pushRecords(
   }
 }
 
+/** A corrupt row reads as missing, so pulling every batch again restores its uploaded version. */
+function resetCursorAfterCorruption({ runtime, stateStore }: CycleContext): void {
+  const corruptRowCount = countCorruptRows(runtime.database).totalCount;
+  if (corruptRowCount !== stateStore.getState().corruptRowCount) {
+    stateStore.updateState({ corruptRowCount, cursor: undefined });
+  }
+}
+
+/** @throws SyncError `unreadableBatch` if any of `unreadableNames` was first skipped recently. */
+function finishCycle({ runtime, stateStore }: CycleContext, unreadableNames: string[]): void {
+  const now = runtime.services.clock.getNow();
+  const entries = unreadableNames.map(
+    (name) => [name, stateStore.getState().unreadableSince[name] ?? now] as const,
+  );
+  stateStore.updateState({ lastSyncedAt: now, unreadableSince: Object.fromEntries(entries) });
+  if (entries.some(([, skippedAt]) => now - skippedAt < UNREADABLE_WARNING_DURATION_MS)) {
+    throw new SyncError('unreadableBatch');
+  }
+}
+
 async function pullRecords(
   { runtime, stateStore }: CycleContext,
   syncStore: SyncStore,
@@ -63,8 +88,9 @@ async function pullRecords(
 
 /** Each step is idempotent, so the next cycle completes an interrupted one. */
 export async function runSyncCycle(context: CycleContext): Promise<void> {
-  const { runtime, stateStore } = context;
+  const { runtime } = context;
   const syncStore = await openBatchSyncStore(context);
+  resetCursorAfterCorruption(context);
   await pullRecords(context, syncStore);
 
   const keys = deduplicateKeys([...runtime.syncQueue.listKeys(), ...syncStore.listKeysToRewrite()]);
@@ -72,7 +98,5 @@ export async function runSyncCycle(context: CycleContext): Promise<void> {
     await pushRecords(runtime, syncStore, chunk);
   }
   await syncStore.deleteSupersededData();
-
-  stateStore.updateState({ lastSyncedAt: runtime.services.clock.getNow() });
-  if (syncStore.hasUnreadableData()) throw new SyncError('unreadableBatch');
+  finishCycle(context, syncStore.listUnreadableNames());
 }

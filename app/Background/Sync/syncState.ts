@@ -12,6 +12,10 @@ const syncStateSchema = z.object({
   /** The current device id, and those of the devices that this one was restored from. */
   ownDeviceIds: z.array(z.string()).catch([]),
   lastSequence: z.int().catch(0),
+  /** When each unreadable batch of another device was first skipped, by batch name. */
+  unreadableSince: z.record(z.string(), instantSchema).catch({}),
+  /** The number of corrupt rows for which the cursor has already been reset. */
+  corruptRowCount: z.int().catch(0),
   lastSyncedAt: instantSchema.optional().catch(undefined),
 });
 

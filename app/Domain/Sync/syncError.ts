@@ -1,3 +1,5 @@
+import { STORAGE_FULL_PATTERN } from '@Domain/Errors/userFacingError';
+
 export const SYNC_FAILURES = [
   'offline',
   'unavailable',
@@ -26,5 +28,6 @@ export class SyncError extends Error {
 
 export function toSyncError(error: unknown): SyncError {
   if (error instanceof SyncError) return error;
-  return new SyncError(/disk is full/i.test(String(error)) ? 'deviceStorageFull' : 'unavailable');
+  const isStorageFull = STORAGE_FULL_PATTERN.test(String(error));
+  return new SyncError(isStorageFull ? 'deviceStorageFull' : 'unavailable');
 }

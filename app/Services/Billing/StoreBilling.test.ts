@@ -1,5 +1,6 @@
 import { FAKE_PRODUCT_IDS, FakeBillingModule } from '@dev/Fakes/FakeBillingModule';
 import { deviceClock } from '@Services/Clock/deviceClock';
+import { failKeyValueWrites } from '@test/faults/injectFaults';
 import { MemoryKeyValueStore } from '@test/MemoryKeyValueStore';
 
 import { StoreBilling } from './StoreBilling';
@@ -132,4 +133,19 @@ test('listing offers fails without product ids', async () => {
   await expect(createBilling({ productIds: {} }).billing.listOffers()).rejects.toThrow(
     'No store product',
   );
+});
+
+test('a purchase applies although it cannot be stored', async () => {
+  const { billing, keyValueStore } = createBillingAfterTrial();
+  failKeyValueWrites({ keyValueStore });
+
+  expect(await billing.purchase('yearly')).toMatchObject({ outcome: 'purchased', source: 'paid' });
+});
+
+test('a corrupt stored value is replaced by the answer of the store', async () => {
+  const { billing, store, keyValueStore } = createBilling();
+  keyValueStore.set('billingFacts', '{"trialStar');
+  store.purchases = [YEARLY_PURCHASE];
+
+  expect(await billing.refreshEntitlement()).toMatchObject({ source: 'paid' });
 });

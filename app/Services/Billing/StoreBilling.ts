@@ -11,6 +11,7 @@ import {
 import type { Offer } from '@Domain/Subscription/offer';
 import type { Instant } from '@Domain/Time/instant';
 import type { Clock } from '@Services/Clock/Clock';
+import { readJsonValue, tryWriteJsonValue } from '@Services/KeyValueStore/jsonValues';
 import type { KeyValueStore } from '@Services/KeyValueStore/KeyValueStore';
 
 import type { Billing, BillingConfig } from './Billing';
@@ -21,6 +22,7 @@ const STORAGE_KEY = 'billingFacts';
 /** Decides the entitlement from the store's purchases and the app's own trial timer. */
 export class StoreBilling implements Billing {
   private readonly events = new EventEmitter<{ change: [Entitlement] }>();
+  private facts?: BillingFacts;
   private lastStartedQueryId = 0;
   private lastAppliedQueryId = 0;
 
@@ -85,17 +87,22 @@ export class StoreBilling implements Billing {
   }
 
   protected updateFacts(patch: Partial<BillingFacts>): void {
-    this.keyValueStore.set(STORAGE_KEY, JSON.stringify({ ...this.readFacts(), ...patch }));
+    this.saveFacts({ ...this.readFacts(), ...patch });
     this.events.emit('change', this.getEntitlement());
   }
 
   private readFacts(): BillingFacts {
-    let json = this.keyValueStore.getString(STORAGE_KEY);
-    if (json === undefined) {
-      json = JSON.stringify({ trialStartedAt: this.clock.getNow() });
-      this.keyValueStore.set(STORAGE_KEY, json);
-    }
-    return billingFactsSchema.parse(JSON.parse(json));
+    this.facts ??=
+      readJsonValue(this.keyValueStore, STORAGE_KEY, billingFactsSchema) ??
+      this.saveFacts(billingFactsSchema.parse({ trialStartedAt: this.clock.getNow() }));
+    return this.facts;
+  }
+
+  /** A purchase must apply on a full disk too. The store reports it again at the next start. */
+  private saveFacts(facts: BillingFacts): BillingFacts {
+    this.facts = facts;
+    tryWriteJsonValue(this.keyValueStore, STORAGE_KEY, facts);
+    return facts;
   }
 
   /** Ignores a result that is older than the applied one, which could otherwise undo a purchase. */
