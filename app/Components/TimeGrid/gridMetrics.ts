@@ -8,8 +8,9 @@ import { useLocalePreferences } from '@Hooks/useTime';
 
 const BASE_HOUR_HEIGHT = 72;
 
-/** Below this width, a column or a block shows only the essentials. */
-const NARROW_WIDTH = 96;
+/** Below these widths, a column or a block shows only the essentials. */
+const NARROW_COLUMN_WIDTH = 96;
+const NARROW_BLOCK_WIDTH = 88;
 const BLOCK_GAP = 2;
 
 interface GridSize {
@@ -20,7 +21,7 @@ interface GridSize {
   endHour: number;
 }
 
-export interface GridMetrics extends GridSize {
+interface GridMetrics extends GridSize {
   hourHeight: number;
   /** The width of the hour labels. */
   columnsLeft: number;
@@ -42,7 +43,7 @@ export const [GridMetricsContext, useGridMetrics] =
 export function useGridLayout(size: GridSize): GridMetrics {
   const { uses24HourClock } = useLocalePreferences();
   const textScale = useGridTextScale();
-  const isNarrow = size.width / size.columnCount < NARROW_WIDTH;
+  const isNarrow = size.width / size.columnCount < NARROW_COLUMN_WIDTH;
   const narrowLabelWidth = uses24HourClock ? 28 : 42;
   const columnsLeft = (isNarrow ? narrowLabelWidth : 64) * textScale;
   const rightMargin = isNarrow ? 0 : SPACING.lg;
@@ -82,5 +83,5 @@ export function getBlockFrame(position: BlockPosition, metrics: GridMetrics): Bl
 }
 
 export function isFrameNarrow(frame: BlockFrame): boolean {
-  return frame.width < NARROW_WIDTH;
+  return frame.width < NARROW_BLOCK_WIDTH;
 }

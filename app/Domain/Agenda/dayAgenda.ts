@@ -4,6 +4,7 @@ import { selectClassesOnDate } from '@Domain/Classes/classOccurrences';
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import { compareByPriority } from '@Domain/Tasks/availability';
 import type { Task } from '@Domain/Tasks/task';
+import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { hasTimeSlot, type ScheduledTask } from '@Domain/Tasks/timeSlot';
 import {
   createIntervalFromTimes,
@@ -32,13 +33,17 @@ export interface DayAgenda {
   dueTasks: Task[];
 }
 
-export interface AgendaSources extends Pick<OpenRecords, 'tasks' | 'classEntries'> {
+interface AgendaSources extends Pick<OpenRecords, 'tasks' | 'classEntries'> {
   events: readonly CalendarEvent[];
 }
 
-/** Someday and Reference items keep their dates, but do not appear on any day. */
+/** A Someday item appears only on its due date, and a Reference item on no day. */
 export function isAgendaTask(task: Task): boolean {
   return task.status === 'inbox' || task.status === 'next' || task.status === 'waiting';
+}
+
+export function isScheduled(task: Task): task is ScheduledTask {
+  return hasTimeSlot(task) && isAgendaTask(task);
 }
 
 function createEventItem(event: CalendarEvent): AgendaItem {
@@ -75,9 +80,8 @@ export function buildDayAgenda(date: LocalDate, sources: AgendaSources): DayAgen
     timedItems.push(createClassItem(classEntry, date));
   const dueTasks: Task[] = [];
   for (const task of sources.tasks.values()) {
-    if (!isAgendaTask(task)) continue;
-    if (hasTimeSlot(task) && hasOverlap(task, dayInterval)) timedItems.push(createTaskItem(task));
-    else if (task.due === date) dueTasks.push(task);
+    if (isScheduled(task) && hasOverlap(task, dayInterval)) timedItems.push(createTaskItem(task));
+    else if (task.due === date && isTaskActionable(task)) dueTasks.push(task);
   }
   return {
     date,

@@ -12,7 +12,7 @@ export interface DragSubject extends MinuteRange {
 }
 
 /** The visible part of the grid, in points. The day columns start at `columnsLeft`. */
-export interface GridViewport {
+interface GridViewport {
   width: number;
   height: number;
   columnsLeft: number;

@@ -11,7 +11,7 @@ export interface MinuteRange {
 }
 
 /** The wall-clock times that a DST change skips (`forward`) or repeats (`back`). */
-export interface ClockChange extends MinuteRange {
+interface ClockChange extends MinuteRange {
   direction: 'forward' | 'back';
 }
 

@@ -2,7 +2,8 @@ import {
   addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
-  findNextWeekday,
+  findWeekdayFrom,
+  getLaterDate,
   getWeekday,
   type LocalDate,
 } from '@Domain/Time/localDate';
@@ -49,9 +50,8 @@ export function listUpcomingClassDates(
   fromDate: LocalDate,
   maxCount: number,
 ): LocalDate[] {
-  const { weekday, weekInterval, startDate = fromDate, excludedDates } = recurrence;
-  const earliestDate = startDate > fromDate ? startDate : fromDate;
-  const weekdayDate = findNextWeekday(addDays(earliestDate, -1), weekday);
+  const { weekday, weekInterval, startDate, excludedDates } = recurrence;
+  const weekdayDate = findWeekdayFrom(getLaterDate(fromDate, startDate), weekday);
   const weekOffset = countWeeksUntilActiveWeek(recurrence, weekdayDate);
 
   const dates: LocalDate[] = [];
