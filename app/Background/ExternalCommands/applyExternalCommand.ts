@@ -20,10 +20,15 @@ export function applyExternalCommand(
   if (isCommandApplied(database, command.id)) return 'duplicate';
   if (isCommandExpired(command, now)) return 'expired';
 
-  const { changes = [], navigationRequest } = resolveCommandEffect(runtime, command);
+  const {
+    changes = [],
+    navigationRequest,
+    overlayRequest,
+  } = resolveCommandEffect(runtime, command);
   commitChanges(runtime, changes, 'local', {
     writeLocalRows: () => markCommandApplied(database, command.id, now),
   });
   if (navigationRequest) events.emit('navigate', navigationRequest);
+  if (overlayRequest) runtime.overlayRequestStore.setState({ pendingRequest: overlayRequest });
   return 'applied';
 }

@@ -1,0 +1,17 @@
+import type { CommandBody } from '@Domain/ExternalCommands/externalCommand';
+
+export interface QueueEntry {
+  /** An external command, unvalidated. */
+  json: string;
+  /** Does nothing if the entry has already been removed. */
+  remove(): void;
+}
+
+/** Commands from shares, links, quick actions, controls, tiles, widgets, Siri and the watch. */
+export interface CommandQueue {
+  enqueueCommand(body: CommandBody): void;
+  /** Returns the entries in no particular order. */
+  listEntries(): QueueEntry[];
+  /** Starts receiving commands. Returns a function that stops it. */
+  subscribe(onChange: () => void): () => void;
+}
