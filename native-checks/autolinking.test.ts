@@ -50,3 +50,21 @@ describe.each([
     );
   });
 });
+
+describe('modules/external-commands', () => {
+  const projects = runAutolinking('resolve', 'android').modules.flatMap(
+    ({ projects = [] }) => projects,
+  );
+
+  test('has its intent listener registered', () => {
+    expect(projects.flatMap(({ packages }) => packages)).toContain(
+      'app.daybraid.externalcommands.ExternalCommandsPackage',
+    );
+  });
+
+  test('depends on a Gradle project that is built from source', () => {
+    const project = projects.find(({ name }) => name === 'expo-quick-actions');
+
+    expect(project).not.toHaveProperty('publication');
+  });
+});
