@@ -15,17 +15,16 @@ function scrollToControl(page: Page, label: RegExp) {
 /** Replaces the ink of the sample's budget task through a backup, and opens that task. */
 async function openRestoredInk(page: Page, data: string) {
   test.skip(test.info().project.name.startsWith('tablet'), 'Uses the phone navigation');
-  const ink = [{ ...backup.records.ink[0], id: 'budget', data }];
-  const records = { ...backup.records, ink };
+  const ink = [{ ...backup.records.ink[0], id: 'budget', updatedAt: backup.exportedAt, data }];
   const settings = { ...backup.settings, accent: 'indigo' };
   await openSettings(page);
   await pressControl(page, 'Restore a backup');
   await chooseFiles(page, 'Choose a backup', {
     name: 'backup.json',
     mimeType: 'application/json',
-    buffer: Buffer.from(JSON.stringify({ ...backup, records, settings })),
+    buffer: Buffer.from(JSON.stringify({ ...backup, records: { ink }, settings })),
   });
-  await pressControl(page, /^Restore \d+ items/);
+  await pressControl(page, /^Restore 1 item/);
   await pressControl(page, 'Done');
   await pressControl(page, 'Back');
   await pressControl(page, 'Today');

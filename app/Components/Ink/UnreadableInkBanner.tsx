@@ -6,7 +6,7 @@ export function UnreadableInkBanner({ onClear }: { onClear: () => void }): React
   return (
     <Banner
       icon="alert-circle-outline"
-      title="This handwriting can’t be shown"
+      title="Can’t show handwriting"
       message="It’s damaged or needs a newer version of Daybraid. It stays saved unless you clear it."
       action={{ label: 'Clear', onPress: onClear }}
     />

@@ -30,6 +30,13 @@ describe('addStroke', () => {
     expect(decodePoints(strokes[0].points)).toEqual([{ x: 0, y: 300 }]);
   });
 
+  test('does not grow a document past the maximum dimension', () => {
+    const widestDocument = { ...EMPTY_INK_DOCUMENT, width: 100_000 };
+    const path = { points: [{ x: 0, y: 600 }], viewport: { width: 300, height: 600 } };
+
+    expect(addStroke(widestDocument, path, 'standard').height).toBe(100_000);
+  });
+
   const length = fc.double({ min: 100, max: 1400, noNaN: true });
   const coordinate = fc.double({ min: -100, max: 1500, noNaN: true });
   const pathsArbitrary = fc.array(

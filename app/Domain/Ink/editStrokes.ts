@@ -6,7 +6,7 @@ import {
   type Point,
   type Size,
 } from './geometry';
-import type { InkDocument, PenColor } from './inkDocument';
+import { MAX_DOCUMENT_DIMENSION, type InkDocument, type PenColor } from './inkDocument';
 
 /** The path of one pointer, in the coordinates of a viewport that shows the whole document. */
 export interface PointerPath {
@@ -22,23 +22,33 @@ export function calculateScale(document: Size, viewport: Size): number {
   return Math.min(1, viewport.width / document.width, viewport.height / document.height);
 }
 
-/** A pointer that leaves the viewport stays at its edge. */
+/** Returns the size of `viewport` in document coordinates. */
+function calculateWritableSize(viewport: Size, scale: number): Size {
+  return {
+    width: Math.min(Math.floor(viewport.width / scale), MAX_DOCUMENT_DIMENSION),
+    height: Math.min(Math.floor(viewport.height / scale), MAX_DOCUMENT_DIMENSION),
+  };
+}
+
+/** Clamps points outside the viewport to its edge. */
 function toDocumentPoints({ points, viewport }: PointerPath, scale: number): Point[] {
+  const { width, height } = calculateWritableSize(viewport, scale);
   return points.map(({ x, y }) => ({
-    x: Math.min(Math.max(x, 0), viewport.width) / scale,
-    y: Math.min(Math.max(y, 0), viewport.height) / scale,
+    x: Math.min(Math.max(x / scale, 0), width),
+    y: Math.min(Math.max(y / scale, 0), height),
   }));
 }
 
 /** The document grows only within the viewport, so a new stroke never changes the scale. */
 export function addStroke(document: InkDocument, path: PointerPath, color: PenColor): InkDocument {
   const scale = calculateScale(document, path.viewport);
+  const writableSize = calculateWritableSize(path.viewport, scale);
   const points = toDocumentPoints(path, scale);
   const { right, bottom } = calculateBounds(points, STROKE_MARGIN);
   return {
     ...document,
-    width: Math.max(document.width, Math.floor(Math.min(right, path.viewport.width / scale))),
-    height: Math.max(document.height, Math.floor(Math.min(bottom, path.viewport.height / scale))),
+    width: Math.max(document.width, Math.min(Math.floor(right), writableSize.width)),
+    height: Math.max(document.height, Math.min(Math.floor(bottom), writableSize.height)),
     strokes: [...document.strokes, { color, points: encodePoints(points) }],
   };
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { encodedPointsSchema } from './encodedPoints';
 
+export const MAX_DOCUMENT_DIMENSION = 100_000;
+
 /** A stroke stores the name of its color, which each theme maps to a legible value. */
 export const penColorSchema = z.enum(['standard', 'blue', 'red', 'green']);
 
@@ -10,8 +12,8 @@ const strokeSchema = z.looseObject({ color: penColorSchema, points: encodedPoint
 const inkDocumentSchema = z.looseObject({
   version: z.literal(1),
   /** With `height`, the area from the top left corner that has been written on, in points. */
-  width: z.number().positive(),
-  height: z.number().positive(),
+  width: z.number().min(1).max(MAX_DOCUMENT_DIMENSION),
+  height: z.number().min(1).max(MAX_DOCUMENT_DIMENSION),
   strokes: z.array(strokeSchema),
 });
 

@@ -158,7 +158,7 @@ test('opens a task whose ink is unreadable, and keeps that ink', async () => {
   const { readData } = await openTask('{"version":2');
 
   expect(screen.getByLabelText('Title')).toHaveTextContent('Report');
-  expect(screen.getByText('This handwriting can’t be shown')).toBeOnTheScreen();
+  expect(screen.getByText('Can’t show handwriting')).toBeOnTheScreen();
   expect(readData()).toBe('{"version":2');
 });
 
