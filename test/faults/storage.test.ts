@@ -1,7 +1,7 @@
 import { countCorruptRows } from '@Database/corruptRowQueries';
 import { describeError } from '@Domain/Errors/userFacingError';
 import { createBackupFile } from '@Store/exportFiles';
-import { createTask } from '@test/factories';
+import { createTask, parseInstant } from '@test/factories';
 import {
   createAccount,
   getStatus,
@@ -115,4 +115,14 @@ describe('with one corrupt row', () => {
 
     expect(listOpenTaskIds()).toEqual(['first', 'second']);
   });
+});
+
+test('a lost trial start is restored from the database', async () => {
+  const { clock, billing } = device.services;
+  clock.setNow(parseInstant('2027-09-01T12:00'));
+  billing.setEntitlement('trial');
+
+  device = await restartDevice(device);
+
+  expect(device.entitlementStore.getState().trialStartedAt).toBe(parseInstant('2027-03-10T08:50'));
 });
