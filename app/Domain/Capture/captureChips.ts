@@ -10,7 +10,7 @@ import { addDays, type LocalDate } from '@Domain/Time/localDate';
 import { findToken, type CaptureToken, type TextRange } from './captureToken';
 import type { ParsedCapture } from './parseCapture';
 
-export interface CaptureChip {
+interface CaptureChip {
   label: string;
   icon?: IconName;
   color: ColorToken;

@@ -9,7 +9,7 @@ export interface TextRange {
   end: number;
 }
 
-export type TokenValue =
+type TokenValue =
   | { kind: 'context'; name: string }
   | { kind: 'project'; title: string; isNew: boolean }
   | {
@@ -20,9 +20,19 @@ export type TokenValue =
       /** Set by a part of the day, as in "tomorrow morning". */
       impliedTime?: ClockTime;
     }
-  | { kind: 'time'; startTime: ClockTime; endTime?: ClockTime; hasMeridiem: boolean }
+  | {
+      kind: 'time';
+      startTime: ClockTime;
+      endTime?: ClockTime;
+      /** The text also allows the times 12 hours earlier or later. */
+      isAmbiguous: boolean;
+    }
   | { kind: 'estimate'; estimateMin: number }
-  | { kind: 'recurrence'; rule: Pick<Recurrence, 'frequency' | 'interval' | 'weekdays'> };
+  | {
+      kind: 'recurrence';
+      rule: Pick<Recurrence, 'frequency' | 'interval' | 'weekdays'>;
+      impliedTime?: ClockTime;
+    };
 
 export type CaptureToken = TextRange & TokenValue;
 
@@ -30,16 +40,21 @@ export type TokenCandidate = CaptureToken & {
   /**
    * What the surrounding text must provide for the candidate to be a token:
    * - `noFollowingNoun`: it must not read as a quantity of the next word.
-   * - `adjacentDateOrTime`: a date or time must directly precede or follow it.
+   * - `adjacentDateOrTime`: a date, time or repeat must directly precede or follow it.
    */
   requirement?: 'noFollowingNoun' | 'adjacentDateOrTime';
+  /** Set for a date that can describe the next word, as in "Sunday lunch". */
+  canModifyNoun?: boolean;
 };
+
+export type DateCandidate = Extract<TokenCandidate, { kind: 'date' }>;
 
 export interface ScanInput {
   text: string;
   today: LocalDate;
   dateOrder: DateOrder;
   projectTitles: readonly string[];
+  contextNames: readonly string[];
 }
 
 /** Matches a token that begins exactly at `start`. */

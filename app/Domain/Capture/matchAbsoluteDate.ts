@@ -1,11 +1,18 @@
-import { createLocalDate, getDateParts, type LocalDate } from '@Domain/Time/localDate';
+import {
+  addMonths,
+  createLocalDate,
+  getDateParts,
+  getWeekday,
+  type LocalDate,
+} from '@Domain/Time/localDate';
 
-import type { ScanInput, TokenCandidate } from './captureToken';
+import type { DateCandidate, ScanInput } from './captureToken';
 import { createTokenPattern, getNextWord, getPreviousWord, matchAt } from './tokenPattern';
 import {
   MONTH_NAME,
   NUMBER_LABELS,
   parseMonth,
+  parseWeekday,
   UNITS,
   WEEKDAY_ABBREVIATION,
   WEEKDAY_NAME,
@@ -13,22 +20,30 @@ import {
 
 const LEADING_WEEKDAY = `(?:(?:${WEEKDAY_NAME}|${WEEKDAY_ABBREVIATION}),? )?`;
 const DAY = String.raw`(\d{1,2})(st|nd|rd|th)?`;
-const YEAR = String.raw`(?:,? (20\d\d))?`;
+const YEAR = String.raw`(?:,? ((?:19|20)\d\d))?`;
 
 const ISO_DATE = createTokenPattern(String.raw`(20\d\d)-(\d\d)-(\d\d)`);
 const NUMERIC_DATE = createTokenPattern(
   String.raw`${LEADING_WEEKDAY}(\d{1,2})/(\d{1,2})(?:/(?:20)?(\d\d))?`,
 );
+// Without a four-digit year, these separators make a version number or a range.
+const FULL_NUMERIC_DATE = createTokenPattern(String.raw`(\d{1,2})[.-](\d{1,2})[.-]20(\d\d)`);
+const DAY_OF_MONTH = createTokenPattern(
+  String.raw`(?:(${WEEKDAY_NAME}|${WEEKDAY_ABBREVIATION}),? )?(the )?(\d{1,2})(?:st|nd|rd|th)(?: of(?= (?:every|each) month))?`,
+);
 const DAY_THEN_MONTH = createTokenPattern(
   `${LEADING_WEEKDAY}(?:the )?${DAY} (?:of )?(${MONTH_NAME})${YEAR}`,
 );
 const MONTH_THEN_DAY = createTokenPattern(
-  String.raw`${LEADING_WEEKDAY}(${MONTH_NAME})\.? ${DAY}${YEAR}`,
+  String.raw`${LEADING_WEEKDAY}(${MONTH_NAME})\.? (?:the )?${DAY}${YEAR}`,
 );
 const VERB_MONTH_NAME = /^(may|march)$/i;
 
 /** 29 February recurs within this many years. */
 const MAX_YEAR_OFFSET = 4;
+
+/** Every day of the month, including the 31st, recurs within two months. */
+const MONTH_OFFSETS = [0, 1, 2];
 
 /** Without `year`, returns the next occurrence on or after `today`. */
 function resolveDate(
@@ -46,7 +61,7 @@ function resolveDate(
   return undefined;
 }
 
-function matchIsoDate({ text, today }: ScanInput, start: number): TokenCandidate | undefined {
+function matchIsoDate({ text, today }: ScanInput, start: number): DateCandidate | undefined {
   const match = matchAt(ISO_DATE, text, start);
   if (!match) return undefined;
   const [year, month, day] = match.groups;
@@ -58,8 +73,8 @@ function matchNumericDate(
   { text, today, dateOrder }: ScanInput,
   start: number,
   hasPreposition: boolean,
-): TokenCandidate | undefined {
-  const match = matchAt(NUMERIC_DATE, text, start);
+): DateCandidate | undefined {
+  const match = matchAt(NUMERIC_DATE, text, start) ?? matchAt(FULL_NUMERIC_DATE, text, start);
   if (!match || UNITS.has(getNextWord(text, match.end).toLowerCase())) return undefined;
   const [first, second, shortYear] = match.groups;
   const isBare = !hasPreposition && text.slice(start, match.end) === `${first}/${second}`;
@@ -82,7 +97,7 @@ function matchMonthNameDate(
   { text, today }: ScanInput,
   start: number,
   hasPreposition: boolean,
-): TokenCandidate | undefined {
+): DateCandidate | undefined {
   const dayFirstMatch = matchAt(DAY_THEN_MONTH, text, start);
   const match = dayFirstMatch ?? matchAt(MONTH_THEN_DAY, text, start);
   if (!match) return undefined;
@@ -98,20 +113,43 @@ function matchMonthNameDate(
     kind: 'date',
     date,
     requirement: canBeVerb ? 'noFollowingNoun' : undefined,
+    canModifyNoun: true,
     start,
     end: match.end,
   };
 }
 
-/** Matches "2027-04-02", "2/4", "2 April" and "April 2nd". */
+/** An ordinal number is a date only after its weekday, or after a preposition and "the". */
+function matchDayOfMonth(
+  { text, today }: ScanInput,
+  start: number,
+  hasPreposition: boolean,
+): DateCandidate | undefined {
+  const match = matchAt(DAY_OF_MONTH, text, start);
+  if (!match) return undefined;
+  const [weekdayName, article, day] = match.groups;
+  if (!weekdayName && !(hasPreposition && article)) return undefined;
+  const date = MONTH_OFFSETS.map((monthOffset) => getDateParts(addMonths(today, monthOffset)))
+    .flatMap((parts) => createLocalDate({ ...parts, day: Number(day) }) ?? [])
+    .filter((candidateDate) => candidateDate >= today)
+    .find(
+      (candidateDate) => !weekdayName || getWeekday(candidateDate) === parseWeekday(weekdayName),
+    );
+  if (date === undefined) return undefined;
+  return { kind: 'date', date, requirement: 'noFollowingNoun', start, end: match.end };
+}
+
+/** Matches "2027-04-02", "2/4", "2 April", "April 2nd" and "on the 2nd". */
 export function matchAbsoluteDate(
   input: ScanInput,
   start: number,
   hasPreposition: boolean,
-): TokenCandidate | undefined {
+): DateCandidate | undefined {
+  if (!/\d/.test(input.text.slice(start))) return undefined;
   return (
     matchIsoDate(input, start) ??
     matchNumericDate(input, start, hasPreposition) ??
-    matchMonthNameDate(input, start, hasPreposition)
+    matchMonthNameDate(input, start, hasPreposition) ??
+    matchDayOfMonth(input, start, hasPreposition)
   );
 }

@@ -14,29 +14,33 @@ function readName(text: string, nameStart: number): string | undefined {
   return match && isNameEnd(text, match.end) ? text.slice(nameStart, match.end) : undefined;
 }
 
-function findLongestTitle(
-  { text, projectTitles }: ScanInput,
+function findLongestName(
+  names: readonly string[],
+  text: string,
   nameStart: number,
 ): string | undefined {
   const remainingText = text.slice(nameStart).toLowerCase();
-  return projectTitles
-    .filter((title) => title !== '' && remainingText.startsWith(title.toLowerCase()))
-    .filter((title) => isNameEnd(text, nameStart + title.length))
+  return names
+    .filter((name) => name !== '' && remainingText.startsWith(name.toLowerCase()))
+    .filter((name) => isNameEnd(text, nameStart + name.length))
     .sort((first, second) => second.length - first.length)[0];
 }
 
 /** Matches `@context`, `+project` and `#project`. */
-export function matchName(input: ScanInput, start: number): TokenCandidate | undefined {
-  const sigil = input.text[start];
+export function matchName(
+  { text, contextNames, projectTitles }: ScanInput,
+  start: number,
+): TokenCandidate | undefined {
+  const sigil = text[start];
   const nameStart = start + 1;
   if (sigil === '@') {
-    const name = readName(input.text, nameStart);
+    const name = readName(text, nameStart) ?? findLongestName(contextNames, text, nameStart);
     if (name === undefined) return undefined;
     return { kind: 'context', name: name.toLowerCase(), start, end: nameStart + name.length };
   }
   if (sigil !== '+' && sigil !== '#') return undefined;
-  const existingTitle = findLongestTitle(input, nameStart);
-  const title = existingTitle ?? readName(input.text, nameStart);
+  const existingTitle = findLongestName(projectTitles, text, nameStart);
+  const title = existingTitle ?? readName(text, nameStart);
   if (title === undefined) return undefined;
   return { kind: 'project', title, isNew: !existingTitle, start, end: nameStart + title.length };
 }

@@ -1,48 +1,47 @@
 import { findNextWeekStart, getDatePresets } from '@Domain/Time/datePresets';
-import type { ClockTime } from '@Domain/Time/instant';
 import {
   addDays,
   addMonths,
   DAYS_PER_WEEK,
   findNextWeekday,
+  findWeekdayFrom,
+  getLaterDate,
   getMonthRange,
+  MONTHS_PER_YEAR,
   type LocalDate,
 } from '@Domain/Time/localDate';
 
-import type { ScanInput, TokenCandidate } from './captureToken';
+import type { DateCandidate, ScanInput } from './captureToken';
 import { createTokenPattern, getNextWord, getPreviousWord, matchAt } from './tokenPattern';
 import {
   COUNT,
+  DAY_PART,
+  DAY_PART_TIMES,
   FUNCTION_WORDS,
   parseCount,
   parseWeekday,
+  TOMORROW,
   WEEKDAY_ABBREVIATION,
-  WEEKDAY_MODIFIERS,
   WEEKDAY_NAME,
 } from './vocabulary';
 
-const DAY_PART_TIMES: Record<string, ClockTime> = {
-  morning: '09:00',
-  afternoon: '14:00',
-  evening: '18:00',
-  night: '20:00',
-  tonight: '20:00',
-};
-const DAY_OFFSETS: Record<string, number> = { today: 0, tonight: 0, tomorrow: 1, tmrw: 1 };
-const DAY_PART = '(?: (morning|afternoon|evening|night))?';
+const FRIDAY = 5;
 
 const DAY_WORD = createTokenPattern(
-  `((?:the )?day after )?(today|tonight|tomorrow|tmrw)${DAY_PART}`,
+  `((?:the )?day after )?(?:(today|tonight)|${TOMORROW})(?: (${DAY_PART}))?`,
 );
 const PART_OF_TODAY = createTokenPattern('this (morning|afternoon|evening)');
 const WEEKDAY = createTokenPattern(
-  `(?:(this|next)(?: week)? )?(?:(${WEEKDAY_NAME})|(${WEEKDAY_ABBREVIATION}))( next week)?${DAY_PART}`,
+  String.raw`(?:(this coming|this|next)(?: week,?(?: on)?)? )?(?:(${WEEKDAY_NAME})|(${WEEKDAY_ABBREVIATION})\.?)((?: of)? next week)?(?: (${DAY_PART}))?`,
 );
-const OFFSET = createTokenPattern(`in (${COUNT}) (day|week|month)s?`);
-const PERIOD = createTokenPattern('next (week|month)|this (weekend)');
+const OFFSET = createTokenPattern(
+  `(in )?(${COUNT}) (day|week|fortnight|month|year)s?(?: from (now|today|tomorrow))?`,
+);
+const PERIOD = createTokenPattern('(this weekend|next (?:weekend|week|month))');
+const PERIOD_END = createTokenPattern('(?:the )?end of (?:the |this )?(week|month)');
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 
-/** Detects titles such as "Sunday Times", "Monday Night Football" and "USA Today". */
+/** Detects titles such as "Tomorrow Never Dies" and "USA Today". */
 function isProperName(text: string, start: number, end: number): boolean {
   const previousWord = getPreviousWord(text, start);
   if (previousWord === '' || !CAPITALIZED_WORD.test(text.slice(start, end))) return false;
@@ -53,91 +52,108 @@ function isProperName(text: string, start: number, end: number): boolean {
   );
 }
 
-function matchDayWord({ text, today }: ScanInput, start: number): TokenCandidate | undefined {
+function matchDayWord({ text, today }: ScanInput, start: number): DateCandidate | undefined {
   const match = matchAt(DAY_WORD, text, start);
   if (!match || isProperName(text, start, match.end)) return undefined;
-  const [dayAfter, word = '', dayPart = word] = match.groups.map((group) => group?.toLowerCase());
-  const date = addDays(today, (DAY_OFFSETS[word] ?? 0) + (dayAfter ? 1 : 0));
+  const [dayAfter, todayWord = '', dayPart = todayWord] = match.groups;
+  const date = addDays(today, (todayWord ? 0 : 1) + (dayAfter ? 1 : 0));
   return { kind: 'date', date, impliedTime: DAY_PART_TIMES[dayPart], start, end: match.end };
 }
 
-function matchPartOfToday({ text, today }: ScanInput, start: number): TokenCandidate | undefined {
+function matchPartOfToday({ text, today }: ScanInput, start: number): DateCandidate | undefined {
   const match = matchAt(PART_OF_TODAY, text, start);
   if (!match) return undefined;
   const [dayPart = ''] = match.groups;
-  return {
-    kind: 'date',
-    date: today,
-    impliedTime: DAY_PART_TIMES[dayPart.toLowerCase()],
-    start,
-    end: match.end,
-  };
+  return { kind: 'date', date: today, impliedTime: DAY_PART_TIMES[dayPart], start, end: match.end };
+}
+
+function resolveWeekday(name: string, qualifier: string | undefined, today: LocalDate): LocalDate {
+  const weekday = parseWeekday(name);
+  if (qualifier === 'next') return findWeekdayFrom(findNextWeekStart(today), weekday);
+  return qualifier === 'this' ? findWeekdayFrom(today, weekday) : findNextWeekday(today, weekday);
 }
 
 function matchWeekday(
   { text, today }: ScanInput,
   start: number,
   hasPreposition: boolean,
-): TokenCandidate | undefined {
+): DateCandidate | undefined {
   const match = matchAt(WEEKDAY, text, start);
   if (!match) return undefined;
-  const [qualifier, fullName, abbreviation = '', nextWeek, dayPart = ''] = match.groups.map(
-    (group) => group?.toLowerCase(),
-  );
-  const isExplicit = hasPreposition || qualifier !== undefined || nextWeek !== undefined;
-  const isModified = WEEKDAY_MODIFIERS.has(getPreviousWord(text, start).toLowerCase());
-  if (!isExplicit && (isModified || isProperName(text, start, match.end))) return undefined;
-
-  const isNextWeek = qualifier === 'next' || nextWeek !== undefined;
-  const precedingDate = isNextWeek ? addDays(findNextWeekStart(today), -1) : today;
+  const [prefix, fullName, abbreviation = '', nextWeekSuffix, dayPart = ''] = match.groups;
+  const qualifier = nextWeekSuffix ? 'next' : prefix;
+  const abbreviationRequirement =
+    hasPreposition || qualifier || dayPart ? 'noFollowingNoun' : 'adjacentDateOrTime';
   return {
     kind: 'date',
-    date: findNextWeekday(precedingDate, parseWeekday(fullName ?? abbreviation)),
+    date: resolveWeekday(fullName ?? abbreviation, qualifier, today),
     impliedTime: DAY_PART_TIMES[dayPart],
-    requirement: fullName || isExplicit || dayPart ? undefined : 'adjacentDateOrTime',
+    requirement: fullName ? undefined : abbreviationRequirement,
+    canModifyNoun: true,
     start,
     end: match.end,
   };
 }
 
-function matchOffset({ text, today }: ScanInput, start: number): TokenCandidate | undefined {
+function addUnits(date: LocalDate, count: number, unit: string | undefined): LocalDate {
+  switch (unit) {
+    case 'year':
+      return addMonths(date, count * MONTHS_PER_YEAR);
+    case 'month':
+      return addMonths(date, count);
+    case 'fortnight':
+      return addDays(date, count * 2 * DAYS_PER_WEEK);
+    case 'week':
+      return addDays(date, count * DAYS_PER_WEEK);
+    default:
+      return addDays(date, count);
+  }
+}
+
+function matchOffset({ text, today }: ScanInput, start: number): DateCandidate | undefined {
   const match = matchAt(OFFSET, text, start);
   if (!match) return undefined;
-  const [countText = '', unit] = match.groups.map((group) => group?.toLowerCase());
-  const count = parseCount(countText);
-  const date =
-    unit === 'month'
-      ? addMonths(today, count)
-      : addDays(today, unit === 'week' ? count * DAYS_PER_WEEK : count);
+  const [preposition, count = '', unit, origin] = match.groups;
+  if (!preposition && !origin) return undefined;
+  const date = addUnits(origin === 'tomorrow' ? addDays(today, 1) : today, parseCount(count), unit);
   return { kind: 'date', date, start, end: match.end };
 }
 
 function resolvePeriod(period: string, today: LocalDate): LocalDate {
-  if (period === 'week') return findNextWeekStart(today);
-  if (period === 'month') return addDays(getMonthRange(today).endDate, 1);
+  if (period.endsWith('week')) return findNextWeekStart(today);
+  if (period.endsWith('month')) return addDays(getMonthRange(today).endDate, 1);
+  if (period.startsWith('next')) return getDatePresets(findNextWeekStart(today)).weekend;
   // Searching from two days earlier finds the Saturday of a weekend that has already begun.
-  const saturday = getDatePresets(addDays(today, -2)).weekend;
-  return saturday > today ? saturday : today;
+  return getLaterDate(today, getDatePresets(addDays(today, -2)).weekend);
 }
 
-function matchPeriod({ text, today }: ScanInput, start: number): TokenCandidate | undefined {
+function matchPeriod({ text, today }: ScanInput, start: number): DateCandidate | undefined {
   const match = matchAt(PERIOD, text, start);
   if (!match) return undefined;
-  const date = resolvePeriod(match.groups.join('').toLowerCase(), today);
-  return { kind: 'date', date, start, end: match.end };
+  const date = resolvePeriod(match.groups[0] ?? '', today);
+  return { kind: 'date', date, canModifyNoun: true, start, end: match.end };
 }
 
-/** Matches "tomorrow", "friday evening", "in 3 days" and "next week". */
+function matchPeriodEnd({ text, today }: ScanInput, start: number): DateCandidate | undefined {
+  const match = matchAt(PERIOD_END, text, start);
+  if (!match) return undefined;
+  const date =
+    match.groups[0] === 'week' ? findWeekdayFrom(today, FRIDAY) : getMonthRange(today).endDate;
+  return { kind: 'date', date, requirement: 'noFollowingNoun', start, end: match.end };
+}
+
+/** Matches "tomorrow", "friday evening", "in 3 days", "next week" and "by end of month". */
 export function matchRelativeDate(
   input: ScanInput,
   start: number,
   hasPreposition: boolean,
-): TokenCandidate | undefined {
+): DateCandidate | undefined {
   return (
     matchDayWord(input, start) ??
     matchPartOfToday(input, start) ??
     matchWeekday(input, start, hasPreposition) ??
     matchOffset(input, start) ??
-    matchPeriod(input, start)
+    matchPeriod(input, start) ??
+    (hasPreposition ? matchPeriodEnd(input, start) : undefined)
   );
 }

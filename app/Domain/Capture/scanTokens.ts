@@ -7,74 +7,78 @@ import type {
   TokenCandidate,
   TokenMatcher,
 } from './captureToken';
+import { filterCandidates } from './filterCandidates';
 import { matchDate } from './matchDate';
 import { matchEstimate } from './matchEstimate';
 import { matchName } from './matchName';
 import { matchRecurrence } from './matchRecurrence';
 import { matchTime } from './matchTime';
-import { getNextWord } from './tokenPattern';
-import { FUNCTION_WORDS } from './vocabulary';
+import {
+  COUNT_WORD,
+  createWordSet,
+  MONTH_NAME,
+  TOMORROW,
+  WEEKDAY_ABBREVIATION,
+  WEEKDAY_NAME,
+} from './vocabulary';
 
-const MATCHERS: readonly TokenMatcher[] = [
-  matchName,
-  matchRecurrence,
-  matchDate,
-  matchTime,
-  matchEstimate,
+const DIGITS = '0 1 2 3 4 5 6 7 8 9';
+
+/** `prefixes` holds each word, digit and symbol that a token of the matcher can begin with. */
+const MATCHERS: readonly { matchToken: TokenMatcher; prefixes: ReadonlySet<string> }[] = [
+  { matchToken: matchName, prefixes: createWordSet('@ + #') },
+  { matchToken: matchRecurrence, prefixes: createWordSet('each every everyday on') },
+  {
+    matchToken: matchTime,
+    prefixes: createWordSet(
+      `${DIGITS} @ around at before between by due from midday midnight noon`,
+    ),
+  },
+  {
+    matchToken: matchDate,
+    prefixes: createWordSet(`
+      ${DIGITS} ${COUNT_WORD} ${MONTH_NAME} ${WEEKDAY_NAME} ${WEEKDAY_ABBREVIATION} ${TOMORROW}
+      before by day due for in next on starting the this today tonight
+    `),
+  },
+  { matchToken: matchEstimate, prefixes: createWordSet(`${DIGITS} ~ for`) },
 ];
 
+const ALL_PREFIXES = new Set(MATCHERS.flatMap(({ prefixes }) => [...prefixes]));
+
 // A quoted phrase counts as one word, so quoting keeps text from being parsed.
-const WORD = /["“][^"“”]*["”]\S*|[^\s([]\S*/g;
+const WORD = /([a-z]+)\S*|["“][^"“”]*["”]\S*|[^\s([]\S*/gi;
+
+function matchCandidate(
+  input: ScanInput,
+  start: number,
+  prefix: string,
+): TokenCandidate | undefined {
+  for (const { matchToken, prefixes } of MATCHERS) {
+    const candidate = prefixes.has(prefix) && matchToken(input, start);
+    if (candidate) return candidate;
+  }
+  return undefined;
+}
 
 function findCandidates(input: ScanInput): TokenCandidate[] {
   const candidates: TokenCandidate[] = [];
-  let scannedEnd = 0;
-  for (const { index } of input.text.matchAll(WORD)) {
-    if (index < scannedEnd) continue;
-    for (const matchToken of MATCHERS) {
-      const candidate = matchToken(input, index);
-      if (!candidate) continue;
-      candidates.push(candidate);
-      scannedEnd = candidate.end;
-      break;
-    }
+  WORD.lastIndex = 0;
+  for (let word = WORD.exec(input.text); word; word = WORD.exec(input.text)) {
+    const prefix = word[1]?.toLowerCase() ?? word[0].charAt(0);
+    const candidate = ALL_PREFIXES.has(prefix) && matchCandidate(input, word.index, prefix);
+    if (!candidate) continue;
+    candidates.push(candidate);
+    WORD.lastIndex = candidate.end;
   }
   return candidates;
 }
 
-function areAdjacent(text: string, first: TextRange, second: TextRange): boolean {
-  return /^[\s,]+$/.test(text.slice(first.end, second.start));
-}
-
-function isRequirementMet(
-  text: string,
-  candidate: TokenCandidate,
-  previous: TokenCandidate | undefined,
-  next: TokenCandidate | undefined,
-): boolean {
-  if (candidate.requirement === undefined) return true;
-  const adjacentNext = next && areAdjacent(text, candidate, next) ? next : undefined;
-  const adjacentPrevious =
-    previous && areAdjacent(text, previous, candidate) ? previous : undefined;
-  const nextWord = getNextWord(text, candidate.end).toLowerCase();
-  const hasFollowingNoun = !adjacentNext && nextWord !== '' && !FUNCTION_WORDS.has(nextWord);
-  if (candidate.requirement === 'noFollowingNoun') {
-    // In "tomorrow at 10 call Sam" the title follows the time.
-    const continuesLeadingDate = adjacentPrevious?.kind === 'date' && adjacentPrevious.start === 0;
-    return !hasFollowingNoun || (candidate.kind === 'time' && continuesLeadingDate);
-  }
-  if (candidate.kind === 'estimate' && hasFollowingNoun) return false;
-  return [adjacentPrevious?.kind, adjacentNext?.kind].some(
-    (kind) => kind !== candidate.kind && (kind === 'date' || kind === 'time'),
-  );
-}
-
 /** Returns the tokens in text order. Except for contexts, only the last of each kind counts. */
 export function scanTokens(input: ScanInput, ignoredRanges: readonly TextRange[]): CaptureToken[] {
-  return findCandidates(input)
-    .filter((candidate, index, candidates) =>
-      isRequirementMet(input.text, candidate, candidates[index - 1], candidates[index + 1]),
-    )
+  const candidates = findCandidates(input);
+  if (candidates.length === 0) return [];
+  return filterCandidates(input.text, candidates)
     .filter((token) => !ignoredRanges.some((range) => hasOverlap(range, token)))
     .filter(
       (token, index, tokens) =>

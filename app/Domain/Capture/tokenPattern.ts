@@ -1,7 +1,8 @@
 // Only closing punctuation may follow a token, which keeps "today's" and "Monday.com" as text.
 const TOKEN_END = String.raw`(?=[.,;:!?)\]]*(?:\s|$))`;
 
-export interface PatternMatch {
+interface PatternMatch {
+  /** Lowercase. */
   groups: (string | undefined)[];
   end: number;
 }
@@ -18,7 +19,17 @@ export function matchAt(
 ): PatternMatch | undefined {
   stickyPattern.lastIndex = index;
   const match = stickyPattern.exec(text);
-  return match ? { groups: match.slice(1), end: stickyPattern.lastIndex } : undefined;
+  if (!match) return undefined;
+  const groups = match.slice(1).map((group: string | undefined) => group?.toLowerCase());
+  return { groups, end: stickyPattern.lastIndex };
+}
+
+const WORD = /\w+/y;
+
+/** Returns the lowercase word that starts at `index`, or '' if none does. */
+export function getWordAt(text: string, index: number): string {
+  WORD.lastIndex = index;
+  return WORD.exec(text)?.[0].toLowerCase() ?? '';
 }
 
 /** Returns the word before `index`, with any punctuation that is attached to it. */
@@ -31,5 +42,6 @@ const NEXT_WORD = /\s+([^\s.,;:!?()]+)/y;
 
 /** Returns the word after `index`, or '' if punctuation or the end of `text` comes first. */
 export function getNextWord(text: string, index: number): string {
-  return matchAt(NEXT_WORD, text, index)?.groups[0] ?? '';
+  NEXT_WORD.lastIndex = index;
+  return NEXT_WORD.exec(text)?.[1] ?? '';
 }

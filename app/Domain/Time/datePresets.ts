@@ -3,7 +3,7 @@ import { addDays, findNextWeekday, type LocalDate } from './localDate';
 const MONDAY = 1;
 const SATURDAY = 6;
 
-export interface DatePresets {
+interface DatePresets {
   today: LocalDate;
   tomorrow: LocalDate;
   weekend: LocalDate;

@@ -34,9 +34,7 @@ export function toLocalDate(instant: Instant): LocalDate {
   });
 }
 
-export function toUtcDate(instant: Instant): LocalDate {
-  return new Date(instant).toISOString().slice(0, 10);
-}
+export { toUtcDate } from './localDate';
 
 export function toClockTime(instant: Instant): ClockTime {
   const date = new Date(instant);

@@ -15,7 +15,7 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 is January. */
   month: number;
@@ -27,7 +27,7 @@ export const MONTHS_PER_YEAR = 12;
 const UTC_DAY_MS = 86_400_000;
 
 export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
 export function joinDateParts({ year, month, day }: DateParts): LocalDate {
@@ -48,18 +48,31 @@ export function createLocalDate(parts: DateParts): LocalDate | undefined {
   return z.regexes.date.test(date) ? date : undefined;
 }
 
-/** UTC mode keeps date arithmetic independent of the device's time zone. */
-export function toUtcMoment(date: LocalDate): moment.Moment {
+/** UTC keeps date arithmetic independent of the device's time zone, and gives each day 24 hours. */
+function toUtcMs(date: LocalDate): number {
   const { year, month, day } = getDateParts(date);
-  return moment.utc(Date.UTC(year, month - 1, day));
+  return Date.UTC(year, month - 1, day);
+}
+
+export function toUtcDate(epochMs: number): LocalDate {
+  const date = new Date(epochMs);
+  return joinDateParts({
+    year: date.getUTCFullYear(),
+    month: date.getUTCMonth() + 1,
+    day: date.getUTCDate(),
+  });
+}
+
+export function toUtcMoment(date: LocalDate): moment.Moment {
+  return moment.utc(toUtcMs(date));
 }
 
 function fromMoment(value: moment.Moment): LocalDate {
-  return joinDateParts({ year: value.year(), month: value.month() + 1, day: value.date() });
+  return toUtcDate(value.valueOf());
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return fromMoment(toUtcMoment(date).add(dayCount, 'days'));
+  return toUtcDate(toUtcMs(date) + dayCount * UTC_DAY_MS);
 }
 
 /** Clamps to the last day of a shorter month. */
@@ -69,11 +82,11 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return toUtcMoment(endDate).diff(toUtcMoment(startDate), 'days');
+  return (toUtcMs(endDate) - toUtcMs(startDate)) / UTC_DAY_MS;
 }
 
 export function getWeekday(date: LocalDate): Weekday {
-  return toUtcMoment(date).day();
+  return new Date(toUtcMs(date)).getUTCDay();
 }
 
 /** Returns the first `weekday` strictly after `date`. */
@@ -120,9 +133,6 @@ export function getMonthGridRange(date: LocalDate, firstWeekday: Weekday): DateR
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
-  const startMs = toUtcMoment(startDate).valueOf();
-  // A range can span years, which is too many dates for one `addDays` call each.
-  return Array.from({ length: dayCount }, (_, index) =>
-    new Date(startMs + index * UTC_DAY_MS).toISOString().slice(0, 10),
-  );
+  const startMs = toUtcMs(startDate);
+  return Array.from({ length: dayCount }, (_, index) => toUtcDate(startMs + index * UTC_DAY_MS));
 }
