@@ -37,7 +37,7 @@ interface AgendaSources extends Pick<OpenRecords, 'tasks' | 'classEntries'> {
   events: readonly CalendarEvent[];
 }
 
-/** A Someday item appears only on its due date, and a Reference item on no day. */
+/** Whether the task's slot, flag and defer date apply. Of a Someday item, only `due` does. */
 export function isAgendaTask(task: Task): boolean {
   return task.status === 'inbox' || task.status === 'next' || task.status === 'waiting';
 }

@@ -1,16 +1,19 @@
 import {
   compareByPriority,
+  getTaskProject,
   isTaskDeferred,
+  needsFollowUp,
   selectAvailableTasks,
   type TaskRecords,
 } from '@Domain/Tasks/availability';
 import type { Task } from '@Domain/Tasks/task';
+import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { hasTimeSlot, type ScheduledTask } from '@Domain/Tasks/timeSlot';
 import { compareStrings } from '@Domain/Text/compareStrings';
 import { hasOverlap, toInterval } from '@Domain/Time/interval';
 import type { LocalDate } from '@Domain/Time/localDate';
 
-import { isAgendaTask } from './dayAgenda';
+import { isAgendaTask, isScheduled } from './dayAgenda';
 
 /** Each task is in at most one of the lists. */
 export interface TodayTasks {
@@ -41,8 +44,13 @@ export function selectTodayTasks(records: TaskRecords, today: LocalDate): TodayT
   const availableTasks = new Set(
     selectAvailableTasks(records, today).filter((task) => task.flagged),
   );
-  const isActionable = (task: Task): boolean =>
-    task.status === 'next' ? availableTasks.has(task) : !isTaskDeferred(task, today);
+  function isFlagActive(task: Task): boolean {
+    if (!task.flagged || hasTimeSlot(task)) return false;
+    if (task.status === 'next') return availableTasks.has(task);
+    const projectStatus = getTaskProject(task, records.projects)?.status ?? 'active';
+    if (task.status === 'waiting' && projectStatus !== 'active') return false;
+    return isAgendaTask(task) && !isTaskDeferred(task, today);
+  }
 
   const scheduledTasks: ScheduledTask[] = [];
   const unfinishedTasks: ScheduledTask[] = [];
@@ -50,13 +58,12 @@ export function selectTodayTasks(records: TaskRecords, today: LocalDate): TodayT
   const flaggedTasks: Task[] = [];
   const followUpTasks: Task[] = [];
   for (const task of records.tasks.values()) {
-    if (!isAgendaTask(task)) continue;
-    if (hasTimeSlot(task) && hasOverlap(task, dayInterval)) scheduledTasks.push(task);
-    else if (hasTimeSlot(task) && task.start < dayInterval.start) unfinishedTasks.push(task);
+    if (!isTaskActionable(task)) continue;
+    if (isScheduled(task) && hasOverlap(task, dayInterval)) scheduledTasks.push(task);
+    else if (isScheduled(task) && task.start < dayInterval.start) unfinishedTasks.push(task);
     else if (hasArrived(task.due, today)) dueTasks.push(task);
-    else if (task.status === 'waiting' && hasArrived(task.followUpDate, today))
-      followUpTasks.push(task);
-    else if (task.flagged && !hasTimeSlot(task) && isActionable(task)) flaggedTasks.push(task);
+    else if (needsFollowUp(task, today)) followUpTasks.push(task);
+    else if (isFlagActive(task)) flaggedTasks.push(task);
   }
   return {
     scheduledTasks: scheduledTasks.sort(compareByStart),

@@ -28,7 +28,7 @@ export function createTaskLabel({ title }: Task): ItemLabel {
   return { kind: 'task', title, color: CATEGORIES.task.color };
 }
 
-function createItemLabel(item: AgendaItem): ItemLabel {
+export function createItemLabel(item: AgendaItem): ItemLabel {
   if (item.kind === 'event') return createEventLabel(item.event);
   return item.kind === 'task' ? createTaskLabel(item.task) : createClassLabel(item.classEntry);
 }

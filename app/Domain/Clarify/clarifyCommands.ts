@@ -4,11 +4,18 @@ import type { OpenRecords } from '@Domain/Records/openRecords';
 import { createLastOrder } from '@Domain/Records/order';
 import type { RecordChange } from '@Domain/Records/recordTypes';
 import type { CommandContext } from '@Domain/Records/syncedRecord';
+import { createNextInstanceChanges, createSeriesExitPatch } from '@Domain/Recurrence/series';
 import type { Task } from '@Domain/Tasks/task';
-import { updateTask } from '@Domain/Tasks/taskCommands';
+import {
+  createProjectPatch,
+  setTaskStatus,
+  trashTask,
+  updateTask,
+  type OpenTasks,
+} from '@Domain/Tasks/taskCommands';
 import { normalizeTaskText } from '@Domain/Tasks/taskText';
 import { createEstimatePatch } from '@Domain/Tasks/timeSlot';
-import { toLocalDate, type Instant } from '@Domain/Time/instant';
+import type { Instant } from '@Domain/Time/instant';
 
 export type NextActionAnswers = Pick<Task, 'contextIds' | 'estimateMin' | 'projectId'>;
 
@@ -17,9 +24,14 @@ export interface ProjectAnswers {
   firstAction: string;
 }
 
-export function clarifyAsNextAction(task: Task, answers: NextActionAnswers): RecordChange[] {
+export function clarifyAsNextAction(
+  task: Task,
+  answers: NextActionAnswers,
+  records: OpenTasks,
+): RecordChange[] {
   return updateTask(task, {
-    ...answers,
+    contextIds: answers.contextIds,
+    ...createProjectPatch(task, answers.projectId, records),
     ...createEstimatePatch(task, answers.estimateMin),
     status: 'next',
   });
@@ -30,7 +42,16 @@ export function delegateTask(
   answers: Pick<Task, 'assigneeName' | 'followUpDate'>,
   now: Instant,
 ): RecordChange[] {
-  return updateTask(task, { ...answers, status: 'waiting', waitingSince: toLocalDate(now) });
+  return setTaskStatus({ ...task, ...answers }, 'waiting', now);
+}
+
+/** Call this after the event exists. The event replaces one occurrence, so a repeat continues. */
+export function clarifyAsAppointment(task: Task, now: Instant): RecordChange[] {
+  if (!task.recurrence) return trashTask(task);
+  return [
+    ...trashTask({ ...task, ...createSeriesExitPatch(task, now) }),
+    ...createNextInstanceChanges(task, now),
+  ];
 }
 
 /** Returns a message for each invalid field. */
@@ -57,7 +78,7 @@ export function clarifyAsProject(
     {
       ...normalizeTaskText({ title: outcome, notes: '' }),
       areaId: task.areaId,
-      due: task.due,
+      due: task.recurrence ? undefined : task.due,
       order: createLastOrder(projects.values()),
     },
     commandContext,

@@ -10,7 +10,7 @@ import { buildContext, getDefaultContextIcon, normalizeContextName, type Context
  * Two devices can each create a context with the same name. The record with the lowest id is the
  * canonical one, and the others resolve to it.
  */
-export interface ContextIndex {
+interface ContextIndex {
   /** Canonical contexts, in alphabetical order. */
   contextsByName: ReadonlyMap<string, Context>;
   /** The canonical context for the id of each context record. */

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { MAX_ESTIMATE_MIN, MAX_NOTES_LENGTH } from '@Constants/limits';
 import { normalizeContextName } from '@Domain/Contexts/context';
-import { findTitleEnd, type TaskText } from '@Domain/Tasks/taskText';
+import { splitTaskText, type TaskText } from '@Domain/Tasks/taskText';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
 import { formatDuration } from '@Domain/Time/formatDuration';
 import { instantSchema } from '@Domain/Time/instant';
-import { localDateSchema } from '@Domain/Time/localDate';
+import { localDateSchema, type LocalDate } from '@Domain/Time/localDate';
 
 import type { ImportContent, ImportedList, OmissionReason } from './importedList';
 import { joinParagraphs, type ImportedTask } from './importedTask';
@@ -21,12 +21,13 @@ const rangeSchema = z.object({
   completedAt: instantSchema.optional(),
 });
 
-function splitTitle(title: string, notes = ''): TaskText {
-  const titleEnd = findTitleEnd(title);
-  return {
-    title: title.slice(0, titleEnd).trim(),
-    notes: joinParagraphs(title.slice(titleEnd).trim(), notes),
-  };
+/** A repeat is deferred until its date. Daybraid's own export, which has ids, states the defer date. */
+function resolveDeferDate({
+  deferUntil,
+  recurrence,
+  recordId,
+}: ImportedTask): LocalDate | undefined {
+  return deferUntil ?? (recordId ? undefined : recurrence?.anchorDate);
 }
 
 function isTaskEmpty({ title, notes, checklist }: ImportedTask): boolean {
@@ -39,7 +40,11 @@ function normalizeTask(task: ImportedTask): ImportedTask {
   const durationNote = exceedsEstimateLimit ? `Duration: ${formatDuration(durationMin)}` : '';
   return {
     ...task,
-    ...splitTitle(task.title.trim() || 'Untitled task', joinParagraphs(task.notes, durationNote)),
+    ...splitTaskText({
+      title: task.title.trim() || 'Untitled task',
+      notes: joinParagraphs(task.notes, durationNote),
+    }),
+    deferUntil: resolveDeferDate(task),
     estimateMin: durationMin > 0 && !exceedsEstimateLimit ? durationMin : undefined,
     contextNames: [...new Set(task.contextNames.map(normalizeContextName))].filter(Boolean),
     checklist: task.checklist.filter((item) => item.title.trim() !== ''),
@@ -47,7 +52,10 @@ function normalizeTask(task: ImportedTask): ImportedTask {
 }
 
 function normalizeListText(list: ImportedList): TaskText {
-  const text = splitTitle(list.title.trim() || 'Untitled list', list.notes);
+  const text = splitTaskText({
+    title: list.title.trim() || 'Untitled list',
+    notes: list.notes ?? '',
+  });
   if (rangeSchema.safeParse({ ...text, due: list.due }).success) return text;
   throw new ImportFileError(
     'invalidValue',

@@ -18,13 +18,23 @@ function parseRule(ruleText: string): ICAL.Recur | undefined {
   }
 }
 
+/** Daybraid's weeks start on Monday, which moves a Sunday to the other week of an alternating rule. */
+function dependsOnWeekStart({ interval, wkst, parts }: ICAL.Recur): boolean {
+  const weekdayCodes = parts.BYDAY ?? [];
+  const hasSundayAndOthers = weekdayCodes.includes('SU') && weekdayCodes.length > 1;
+  return interval > 1 && wkst !== ICAL.Time.MONDAY && hasSundayAndOthers;
+}
+
 /** A BY part is supported if it lists the weekdays of a week, or only restates `anchorDate`. */
-function hasSupportedParts({ freq, interval, parts }: ICAL.Recur, anchorDate: LocalDate): boolean {
+function hasSupportedParts(rule: ICAL.Recur, anchorDate: LocalDate): boolean {
+  const { freq, interval, parts } = rule;
   const { month, day } = getDateParts(anchorDate);
   return Object.entries(parts).every(([name, values]) => {
-    if (name === 'BYDAY') return freq === 'WEEKLY' || (freq === 'DAILY' && interval === 1);
+    if (name === 'BYDAY')
+      return freq === 'WEEKLY' ? !dependsOnWeekStart(rule) : freq === 'DAILY' && interval === 1;
     if (name === 'BYMONTH') return freq === 'YEARLY' && String(values) === String(month);
-    return name === 'BYMONTHDAY' && String(values) === String(day);
+    const isOncePerPeriod = freq === 'MONTHLY' || parts.BYMONTH !== undefined;
+    return name === 'BYMONTHDAY' && isOncePerPeriod && String(values) === String(day);
   });
 }
 

@@ -10,7 +10,9 @@ test.each([
   [{ due: '2027-03-17' }, ['2027-03']],
   [{ deferUntil: '2027-03-12', due: '2027-04-20' }, ['2027-03-12']],
   [{ status: 'waiting', followUpDate: '2027-03-11' }, ['2027-03-11']],
-  [{ status: 'someday', due: '2027-03-11' }, []],
+  [{ status: 'someday', due: '2027-03-11' }, ['2027-03-11']],
+  [{ status: 'someday', deferUntil: '2027-03-11' }, []],
+  [{ status: 'reference', due: '2027-03-11' }, []],
 ])('Upcoming lists a task with %j under %j', (fields, expectedKeys) => {
   const groups = selectUpcomingGroups(indexById([createTask(fields)]), TODAY);
 

@@ -39,6 +39,7 @@ function groupByDate(sortedTasks: readonly DatedTask[], today: LocalDate): DateG
 }
 
 function findUpcomingDate(task: Task, today: LocalDate): LocalDate | undefined {
+  if (task.status === 'someday') return task.due && task.due > today ? task.due : undefined;
   if (!isAgendaTask(task)) return undefined;
   const dates = [
     hasTimeSlot(task) ? toLocalDate(task.start) : undefined,

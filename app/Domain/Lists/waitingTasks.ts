@@ -1,4 +1,5 @@
 import type { OpenRecords } from '@Domain/Records/openRecords';
+import { needsFollowUp } from '@Domain/Tasks/availability';
 import { selectTasksByStatus } from '@Domain/Tasks/selectTasksByStatus';
 import type { Task } from '@Domain/Tasks/task';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -11,10 +12,8 @@ interface WaitingTasks {
 
 export function selectWaitingTasks(tasks: OpenRecords['tasks'], today: LocalDate): WaitingTasks {
   const waitingTasks = selectTasksByStatus(tasks, 'waiting');
-  const needsFollowUp = ({ followUpDate }: Task): boolean =>
-    followUpDate !== undefined && followUpDate <= today;
   return {
-    followUpTasks: waitingTasks.filter(needsFollowUp),
-    pendingTasks: waitingTasks.filter((task) => !needsFollowUp(task)),
+    followUpTasks: waitingTasks.filter((task) => needsFollowUp(task, today)),
+    pendingTasks: waitingTasks.filter((task) => !needsFollowUp(task, today)),
   };
 }

@@ -16,4 +16,3 @@ export const onboardingStateSchema = z.object({
 });
 
 export type OnboardingState = z.infer<typeof onboardingStateSchema>;
-export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];

@@ -9,8 +9,7 @@ import {
   type TaskRecords,
 } from '@Domain/Tasks/availability';
 import type { Task } from '@Domain/Tasks/task';
-import { hasTimeSlot } from '@Domain/Tasks/timeSlot';
-import { getDurationMin } from '@Domain/Time/interval';
+import { getKnownDurationMin } from '@Domain/Tasks/timeSlot';
 import { addDays, type LocalDate } from '@Domain/Time/localDate';
 
 import type { PerspectiveFilter } from './perspective';
@@ -50,7 +49,7 @@ function createPredicates(
   if (areaIds.length > 0) predicates.push((task) => isListed(getTaskArea(task, records), areaIds));
   if (maxEstimate !== undefined) {
     predicates.push((task) => {
-      const durationMin = hasTimeSlot(task) ? getDurationMin(task) : task.estimateMin;
+      const durationMin = getKnownDurationMin(task);
       return durationMin !== undefined && durationMin <= maxEstimate;
     });
   }

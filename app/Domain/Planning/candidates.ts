@@ -5,7 +5,7 @@ import {
   type TaskRecords,
 } from '@Domain/Tasks/availability';
 import type { Task } from '@Domain/Tasks/task';
-import type { ScheduledTask } from '@Domain/Tasks/timeSlot';
+import { hasTimeSlot, type ScheduledTask } from '@Domain/Tasks/timeSlot';
 import type { Instant } from '@Domain/Time/instant';
 import type { LocalDate } from '@Domain/Time/localDate';
 
@@ -21,7 +21,7 @@ const candidateCache = new WeakMap<TaskRecords['tasks'], CacheEntry>();
 
 /** Returns whether `task` has a slot that is current or in the future. */
 export function hasPendingTimeSlot(task: Task, now: Instant): task is ScheduledTask {
-  return task.start !== undefined && task.end !== undefined && task.end > now;
+  return hasTimeSlot(task) && task.end > now;
 }
 
 /** Returns the available tasks and Inbox items without a current or future slot, unsorted. */

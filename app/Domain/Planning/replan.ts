@@ -1,5 +1,6 @@
 import {
   isAgendaTask,
+  isScheduled,
   selectBusyItems,
   type AgendaItem,
   type DayAgenda,
@@ -7,7 +8,7 @@ import {
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import { compareByPriority, isTaskDeferred } from '@Domain/Tasks/availability';
 import type { Task } from '@Domain/Tasks/task';
-import { hasTimeSlot, type ScheduledTask } from '@Domain/Tasks/timeSlot';
+import type { ScheduledTask } from '@Domain/Tasks/timeSlot';
 import type { Instant } from '@Domain/Time/instant';
 
 export interface ReplanTasks {
@@ -38,8 +39,8 @@ export function selectReplanTasks(
   const missedTasks: ScheduledTask[] = [];
   const conflictingTasks: ScheduledTask[] = [];
   for (const task of tasks.values()) {
-    if (!hasTimeSlot(task) || task.start >= agenda.dayInterval.end) continue;
-    if (!isAgendaTask(task) || isTaskDeferred(task, agenda.date)) continue;
+    if (!isScheduled(task) || task.start >= agenda.dayInterval.end) continue;
+    if (isTaskDeferred(task, agenda.date)) continue;
     if (task.end <= now) missedTasks.push(task);
     else if (findConflictingItem(task, busyItems, now)) conflictingTasks.push(task);
   }

@@ -1,15 +1,12 @@
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import { compareByOrder } from '@Domain/Records/order';
-import { selectAvailableTasks } from '@Domain/Tasks/availability';
+import { isAction, selectAvailableTasks } from '@Domain/Tasks/availability';
 import type { Task } from '@Domain/Tasks/task';
 import type { LocalDate } from '@Domain/Time/localDate';
 
 import type { Project } from './project';
 
-/** A delegated task counts as an action, because it also advances its project. */
-export function isAction(task: Task): boolean {
-  return task.status === 'next' || task.status === 'waiting';
-}
+export { isAction };
 
 /** Returns the project's open tasks in manual order. */
 export function selectProjectTasks(tasks: OpenRecords['tasks'], projectId: string): Task[] {

@@ -53,3 +53,10 @@ test('a rule that is no longer weekly loses its weekdays', () => {
 
   expect(saveRule(weeklyTask, { frequency: 'daily' }).recurrence.weekdays).toBeUndefined();
 });
+
+test('editing a rule while its instance is planned early does not move later due dates', () => {
+  const task = saveRule(createTask({ due: '2027-02-01' }), { frequency: 'monthly' });
+  const plannedTask = { ...task, ...createInterval('14:00', '15:00', '2027-01-28') };
+
+  expect(buildNextInstance(saveRule(plannedTask, { interval: 2 }), NOW).due).toBe('2027-04-01');
+});

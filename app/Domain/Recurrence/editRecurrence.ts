@@ -42,14 +42,20 @@ function resolveAnchorDate({ recurrence }: Task, rule: RecurrenceRule): LocalDat
   return isSameSchedule ? recurrence.anchorDate : rule.anchorDate;
 }
 
+/** An existing series keeps its offset, because the slot of one instance can have been moved. */
+function getDueOffsetDays(task: Task): number | undefined {
+  if (task.recurrence) return task.recurrence.dueOffsetDays;
+  if (!hasTimeSlot(task) || !task.due) return undefined;
+  return Math.max(0, countDaysBetween(toLocalDate(task.start), task.due));
+}
+
 function buildRecurrence(task: Task, rule: RecurrenceRule, occurrenceDate: LocalDate): Recurrence {
-  const recurrence = { ...rule, anchorDate: resolveAnchorDate(task, rule), occurrenceDate };
-  if (!hasTimeSlot(task)) return recurrence;
-  const dueOffsetDays = task.due ? countDaysBetween(toLocalDate(task.start), task.due) : 0;
   return {
-    ...recurrence,
-    durationMin: getDurationMin(task),
-    dueOffsetDays: Math.max(0, dueOffsetDays),
+    ...rule,
+    anchorDate: resolveAnchorDate(task, rule),
+    occurrenceDate,
+    durationMin: hasTimeSlot(task) ? getDurationMin(task) : task.recurrence?.durationMin,
+    dueOffsetDays: getDueOffsetDays(task),
   };
 }
 

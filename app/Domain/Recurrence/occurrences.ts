@@ -6,14 +6,11 @@ import {
   getDateParts,
   getWeekRange,
   listWeekdays,
+  MONTHS_PER_YEAR,
   type LocalDate,
 } from '@Domain/Time/localDate';
 
 import type { RecurrenceRule } from './recurrence';
-
-type Period = Pick<RecurrenceRule, 'frequency' | 'interval'>;
-
-const MONTHS_PER_YEAR = 12;
 
 // Weeks start on Monday in every locale, as in RFC 5545, so all devices compute the same dates.
 const FIRST_WEEKDAY = 1;
@@ -35,7 +32,7 @@ const FREQUENCY_ARITHMETIC = {
 
 /** Returns the first date after `afterDate` that is zero or more periods from `startDate`. */
 function findNextPeriodDate(
-  { frequency, interval }: Period,
+  { frequency, interval }: RecurrenceRule,
   startDate: LocalDate,
   afterDate: LocalDate,
 ): LocalDate {
@@ -45,10 +42,6 @@ function findNextPeriodDate(
   const periodCount = Math.floor(countUnits(startDate, afterDate) / periodLength);
   const date = addUnits(startDate, periodCount * periodLength);
   return date > afterDate ? date : addUnits(startDate, (periodCount + 1) * periodLength);
-}
-
-export function addPeriod(date: LocalDate, period: Period): LocalDate {
-  return findNextPeriodDate(period, date, date);
 }
 
 /** Returns the first date of the schedule after `afterDate`, and never one before `anchorDate`. */

@@ -28,6 +28,19 @@ function completeOnDate(task, date) {
   return buildNextInstance(task, parseInstant(`${date}T10:00`));
 }
 
+function captureText(text, pickedDue) {
+  const now = parseInstant('2027-03-10T08:50');
+  const capture = parseCapture(text, {
+    now,
+    dateOrder: 'dayFirst',
+    projectTitles: [],
+    defaultEstimateMin: 30,
+  });
+  const records = { tasks: new Map(), contexts: new Map(), projects: new Map() };
+  return captureTask(capture, { flagged: false, pickedDue }, records, SEED_COMMAND_CONTEXT)[0]
+    .record;
+}
+
 describe('dates', () => {
   test('a daily 08:00 task stays at 08:00 local time after the device changes time zone', () => {
     const startInOtherZone = Date.parse('2027-01-11T08:00-05:00');
@@ -80,6 +93,26 @@ describe('dates', () => {
     });
 
     expect(completeOnDate(task, '2027-01-13').due).toBe('2027-01-20');
+  });
+
+  test('completing last night’s 23:30 instance after midnight keeps tonight’s', () => {
+    const task = createRepeatingTask('daily', '2027-01-11', { recurrence: { startTime: '23:30' } });
+
+    expect(buildNextInstance(task, parseInstant('2027-01-12T00:15')).due).toBe('2027-01-12');
+  });
+
+  test('skips today’s occurrence once its start time has passed', () => {
+    const task = createRepeatingTask('daily', '2027-01-11', { recurrence: { startTime: '08:00' } });
+
+    expect(completeOnDate(task, '2027-01-12').due).toBe('2027-01-13');
+  });
+
+  test('a repeat after completion stays on its weekdays', () => {
+    const task = createRepeatingTask('weekly', '2027-01-11', {
+      recurrence: { basis: 'completion', weekdays: [1, 2, 3, 4, 5] },
+    });
+
+    expect(completeOnDate(task, '2027-01-15').due).toBe('2027-01-18');
   });
 
   test('moving one instance earlier does not repeat its occurrence', () => {
@@ -177,16 +210,11 @@ test.each([
     { due: undefined, ...createInterval('09:00', '09:30', '2027-03-11') },
   ],
 ])('"%s" captured on Wednesday 10 March repeats with %j', (text, expectedFields) => {
-  const now = parseInstant('2027-03-10T08:50');
-  const capture = parseCapture(text, {
-    now,
-    dateOrder: 'dayFirst',
-    projectTitles: [],
-    defaultEstimateMin: 30,
-  });
-  const records = { tasks: new Map(), contexts: new Map(), projects: new Map() };
+  expect(completeOnDate(captureText(text), '2027-03-10')).toMatchObject(expectedFields);
+});
 
-  const [{ record }] = captureTask(capture, { flagged: false }, records, SEED_COMMAND_CONTEXT);
+test('a due date picked during capture does not make a repeat skip occurrences', () => {
+  const task = captureText('physio every day 9am', '2027-06-30');
 
-  expect(completeOnDate(record, '2027-03-10')).toMatchObject(expectedFields);
+  expect(completeOnDate(task, '2027-03-10').deferUntil).toBe('2027-03-11');
 });

@@ -1,17 +1,14 @@
+import type { RecordChange } from '@Domain/Records/recordTypes';
 import type { Task, TaskPatch } from '@Domain/Tasks/task';
 import { CLEAR_TIME_SLOT_PATCH, hasTimeSlot } from '@Domain/Tasks/timeSlot';
 import { toClockTime, toInstant, toLocalDate, type Instant } from '@Domain/Time/instant';
 import { createIntervalFromDuration, getDurationMin } from '@Domain/Time/interval';
-import { addDays, localDateSchema, type LocalDate } from '@Domain/Time/localDate';
+import { addDays, getLaterDate, localDateSchema, type LocalDate } from '@Domain/Time/localDate';
 
-import { addPeriod, findNextOccurrence } from './occurrences';
+import { findNextOccurrence } from './occurrences';
 import type { Recurrence } from './recurrence';
 
 const FALLBACK_DURATION_MIN = 30;
-
-function getLaterDate(first: LocalDate, second: LocalDate = first): LocalDate {
-  return first > second ? first : second;
-}
 
 /** Returns the date of the task's time slot, or else its due date. */
 export function getTaskDate(task: Task): LocalDate | undefined {
@@ -35,7 +32,7 @@ export function createOccurrenceSlotPatch(
   const durationMin = hasTimeSlot(task)
     ? getDurationMin(task)
     : (recurrence.durationMin ?? task.estimateMin ?? FALLBACK_DURATION_MIN);
-  // Unscheduling or replanning an instance also clears its reminder, which the series keeps.
+  // Unscheduling an instance clears its reminder, and a planner slot does not restore it.
   const isAtSeriesTime = hasTimeSlot(task) && toClockTime(task.start) === recurrence.startTime;
   return {
     ...createIntervalFromDuration(toInstant(date, recurrence.startTime), durationMin),
@@ -59,18 +56,23 @@ export function createOccurrencePatch(
 }
 
 /** Skips missed dates, and never returns the date of `task` itself after an early completion. */
-function findNextInstanceDate(task: Task, recurrence: Recurrence, today: LocalDate): LocalDate {
-  if (recurrence.basis === 'completion') return addPeriod(today, recurrence);
+function findNextInstanceDate(task: Task, recurrence: Recurrence, completedAt: Instant): LocalDate {
+  const today = toLocalDate(completedAt);
+  if (recurrence.basis === 'completion')
+    return findNextOccurrence({ ...recurrence, anchorDate: today }, today);
+  const startsLaterToday =
+    recurrence.startTime !== undefined && recurrence.startTime > toClockTime(completedAt);
+  const lastMissedDate = startsLaterToday ? addDays(today, -1) : today;
   const occurrenceDate =
     recurrence.occurrenceDate ?? getLaterDate(recurrence.anchorDate, task.due ?? getTaskDate(task));
-  return findNextOccurrence(recurrence, getLaterDate(occurrenceDate, today));
+  return findNextOccurrence(recurrence, getLaterDate(occurrenceDate, lastMissedDate));
 }
 
 /** Returns the instance that follows `task`, or `undefined` if it does not repeat. */
 export function buildNextInstance(task: Task, completedAt: Instant): Task | undefined {
   const { recurrence } = task;
   if (!recurrence) return undefined;
-  const date = findNextInstanceDate(task, recurrence, toLocalDate(completedAt));
+  const date = findNextInstanceDate(task, recurrence, completedAt);
   // A series ends when it passes the year 9999.
   if (!localDateSchema.safeParse(date).success) return undefined;
 
@@ -87,6 +89,11 @@ export function buildNextInstance(task: Task, completedAt: Instant): Task | unde
     sourceReminderId: undefined,
     sourceSnapshot: undefined,
   };
+}
+
+export function createNextInstanceChanges(task: Task, completedAt: Instant): RecordChange[] {
+  const record = buildNextInstance(task, completedAt);
+  return record ? [{ type: 'task', record, hasDerivedId: true }] : [];
 }
 
 /** An instance is stored with an `updatedAt` below its `createdAt`, and any edit raises it. */

@@ -10,7 +10,7 @@ import {
 import { getCreationDate, type Routine } from './routine';
 import type { DailyTotal, DailyTotals } from './routineLog';
 
-export type RoutineDayStatus = 'success' | 'failure' | 'pending' | 'skipped' | 'notDue';
+type RoutineDayStatus = 'success' | 'failure' | 'pending' | 'skipped' | 'notDue';
 
 /** A routine's state on one date. */
 export interface RoutineDay {

@@ -23,7 +23,7 @@ export interface RoutineSummary {
   streak: number;
 }
 
-export interface RoutineOverview {
+interface RoutineOverview {
   /** Per date from the start of the first week to today: the share of due routines that succeeded. */
   successRatios: number[];
   completionPercent: number | undefined;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_ESTIMATE_MIN } from '@Constants/limits';
 import { ACCENT_NAMES } from '@Constants/palette';
 import { clockTimeSchema } from '@Domain/Time/instant';
 import { weekdaySchema } from '@Domain/Time/localDate';
@@ -8,7 +9,7 @@ import { weekdaySchema } from '@Domain/Time/localDate';
 export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   accent: z.enum(ACCENT_NAMES).catch('indigo'),
-  defaultEstimateMin: z.int().positive().catch(30),
+  defaultEstimateMin: z.int().positive().max(MAX_ESTIMATE_MIN).catch(30),
   /** How capture reads numeric dates. Unset until the user chooses. */
   dateOrder: z.enum(['dayFirst', 'monthFirst']).optional().catch(undefined),
   hiddenCalendarIds: z.array(z.string()).catch([]),

@@ -19,6 +19,21 @@ export function isTaskDeferred(task: Task, date: LocalDate): boolean {
   return task.deferUntil !== undefined && task.deferUntil > date;
 }
 
+/** A delegated task counts as an action, because it also advances its project. */
+export function isAction(task: Task): boolean {
+  return task.status === 'next' || task.status === 'waiting';
+}
+
+export function needsFollowUp(task: Task, today: LocalDate): boolean {
+  if (task.status !== 'waiting' || task.followUpDate === undefined) return false;
+  return task.followUpDate <= today && !isTaskDeferred(task, today);
+}
+
+/** Returns the defer date that keeps `task` available on `date`. */
+export function clampDeferDate(task: Task, date: LocalDate): LocalDate | undefined {
+  return isTaskDeferred(task, date) ? date : task.deferUntil;
+}
+
 /**
  * Returns the tasks that can be worked on at `date`, unsorted. In a sequential project, a first
  * action that is deferred or delegated blocks the later ones, unless it is a future repeat.
@@ -27,7 +42,7 @@ export function selectAvailableTasks({ tasks, projects }: TaskRecords, date: Loc
   const parallelActions: Task[] = [];
   const firstActionByProject = new Map<Project, Task>();
   for (const task of tasks.values()) {
-    if (task.status !== 'next' && task.status !== 'waiting') continue;
+    if (!isAction(task)) continue;
     const project = getTaskProject(task, projects);
     if (project && project.status !== 'active') continue;
     if (!project?.isSequential) {

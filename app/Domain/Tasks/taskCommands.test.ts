@@ -3,10 +3,12 @@ import { createInterval, createTask, indexById, parseInstant } from '@test/facto
 import { eraseTasks } from './eraseTasks';
 import { taskSchema } from './task';
 import {
+  createDuePatch,
   deferTask,
   deferTaskToSomeday,
   moveTasksToProject,
   restoreTask,
+  setTaskStatus,
   trashTask,
 } from './taskCommands';
 
@@ -62,4 +64,30 @@ test('an erased task is a valid tombstone', () => {
   const [{ record }] = eraseTasks([createTask({ id: 'letter' })], [], NOW);
 
   expect(taskSchema.parse(record)).toMatchObject({ id: 'letter', title: '', deletedAt: NOW });
+});
+
+describe('activating a Someday item', () => {
+  function activateTask(fields) {
+    return setTaskStatus(createTask({ status: 'someday', ...fields }), 'next', NOW)[0].record;
+  }
+
+  test('clears a slot that has ended', () => {
+    expect(activateTask(createInterval('09:00', '10:00', '2027-01-05')).start).toBeUndefined();
+  });
+
+  test('keeps a future slot', () => {
+    const timeSlot = createInterval('09:00', '10:00', '2027-04-05');
+
+    expect(activateTask(timeSlot)).toMatchObject(timeSlot);
+  });
+});
+
+test.each([
+  ['follows an earlier due date', {}, '2027-03-12', '2027-03-12'],
+  ['stays before a later due date', {}, '2027-03-18', '2027-03-15'],
+  ['of a repeat follows a later due date', { recurrence: {} }, '2027-03-18', '2027-03-18'],
+])('the defer date %s', (_description, fields, due, expectedDate) => {
+  const task = createTask({ due: '2027-03-15', deferUntil: '2027-03-15', ...fields });
+
+  expect(createDuePatch(task, due)).toEqual({ due, deferUntil: expectedDate });
 });

@@ -2,7 +2,7 @@ import type { OpenRecords } from '@Domain/Records/openRecords';
 import { createLastOrder } from '@Domain/Records/order';
 import type { RecordChange } from '@Domain/Records/recordTypes';
 import {
-  buildNextInstance,
+  createNextInstanceChanges,
   createSeriesExitPatch,
   getNextInstanceKey,
   isInstanceUnedited,
@@ -10,11 +10,12 @@ import {
 import { toInstant, toLocalDate, type Instant } from '@Domain/Time/instant';
 import type { LocalDate } from '@Domain/Time/localDate';
 
+import { clampDeferDate } from './availability';
 import { eraseTasks } from './eraseTasks';
 import { isTaskOpen, type OpenTaskStatus, type Task, type TaskPatch } from './task';
-import { CLEAR_TIME_SLOT_PATCH, hasTimeSlot } from './timeSlot';
+import { CLEAR_TIME_SLOT_PATCH, hasTimeSlot, isTimeSlotIgnored } from './timeSlot';
 
-type OpenTasks = Pick<OpenRecords, 'tasks'>;
+export type OpenTasks = Pick<OpenRecords, 'tasks'>;
 
 /** A reference item is open, but is not something to complete or defer. */
 export function isTaskActionable(task: Task): boolean {
@@ -23,6 +24,25 @@ export function isTaskActionable(task: Task): boolean {
 
 export function updateTask(task: Task, patch: TaskPatch): RecordChange[] {
   return [{ type: 'task', record: { ...task, ...patch } }];
+}
+
+/** A task is never deferred past a new due date, and a repeat stays deferred until its date. */
+export function createDuePatch(task: Task, due: LocalDate): TaskPatch {
+  const isDeferredUntilDue = task.recurrence && task.due && task.deferUntil === task.due;
+  return {
+    due,
+    deferUntil: isDeferredUntilDue && !hasTimeSlot(task) ? due : clampDeferDate(task, due),
+  };
+}
+
+/** A task that joins a project follows its actions, so it cannot block a sequential project. */
+export function createProjectPatch(
+  task: Task,
+  projectId: string | undefined,
+  { tasks }: OpenTasks,
+): TaskPatch {
+  const isJoining = projectId !== undefined && projectId !== task.projectId;
+  return isJoining ? { projectId, order: createLastOrder(tasks.values()) } : { projectId };
 }
 
 function getOpenStatus(task: Task): OpenTaskStatus {
@@ -39,7 +59,10 @@ export function setTaskStatus(
   now: Instant,
   records?: OpenTasks,
 ): RecordChange[] {
+  // A slot that ended while it was ignored must not return as an unfinished block.
+  const hasExpiredSlot = isTimeSlotIgnored(task) && hasTimeSlot(task) && task.end <= now;
   const patch: TaskPatch = {
+    ...(hasExpiredSlot && CLEAR_TIME_SLOT_PATCH),
     status,
     previousStatus: undefined,
     completedAt: undefined,
@@ -56,14 +79,10 @@ export function setTaskStatus(
 /** Also creates the next instance of a repeating task. */
 export function completeTask(task: Task, now: Instant): RecordChange[] {
   if (!isTaskOpen(task)) return [];
-  const changes = updateTask(task, {
-    status: 'done',
-    previousStatus: task.status,
-    completedAt: now,
-  });
-  const nextInstance = buildNextInstance(task, now);
-  if (nextInstance) changes.push({ type: 'task', record: nextInstance, hasDerivedId: true });
-  return changes;
+  return [
+    ...updateTask(task, { status: 'done', previousStatus: task.status, completedAt: now }),
+    ...createNextInstanceChanges(task, now),
+  ];
 }
 
 export function reopenTask(task: Task, now: Instant, records?: OpenTasks): RecordChange[] {

@@ -24,15 +24,22 @@ export function validateNotes(notes: string): string | undefined {
   return `Notes hold up to ${limit}. Remove ${excess} to save.`;
 }
 
+/** Moves the part of `title` past its first line or length limit to the start of `notes`. */
+export function splitTaskText({ title, notes }: TaskText): TaskText {
+  const titleEnd = findTitleEnd(title);
+  return {
+    title: title.slice(0, titleEnd).trim(),
+    notes: [title.slice(titleEnd).trim(), notes].filter(Boolean).join('\n\n'),
+  };
+}
+
 /**
- * Moves the part of `title` past its first line or length limit to the start of `notes`.
+ * Applies `splitTaskText` and validates the result.
  * @throws UserFacingError if `title` is blank or the resulting notes exceed `MAX_NOTES_LENGTH`.
  */
-export function normalizeTaskText({ title, notes }: TaskText): TaskText {
-  if (title.trim() === '') throw new UserFacingError('Enter a title.');
-  const titleEnd = findTitleEnd(title);
-  const combinedNotes = [title.slice(titleEnd).trim(), notes].filter(Boolean).join('\n\n');
-  const errorMessage = validateNotes(combinedNotes);
+export function normalizeTaskText(text: TaskText): TaskText {
+  const { title, notes } = splitTaskText(text);
+  const errorMessage = title === '' ? 'Enter a title.' : validateNotes(notes);
   if (errorMessage) throw new UserFacingError(errorMessage);
-  return { title: title.slice(0, titleEnd).trim(), notes: combinedNotes };
+  return { title, notes };
 }

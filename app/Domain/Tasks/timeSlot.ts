@@ -6,8 +6,9 @@ import {
   type ClockTime,
 } from '@Domain/Time/instant';
 import { createIntervalFromDuration, getDurationMin, type Interval } from '@Domain/Time/interval';
-import type { LocalDate } from '@Domain/Time/localDate';
+import { getLaterDate, type LocalDate } from '@Domain/Time/localDate';
 
+import { clampDeferDate } from './availability';
 import type { Task, TaskPatch } from './task';
 
 export type TimeSlot = Interval;
@@ -31,7 +32,15 @@ export function getKnownDurationMin(task: Task): number | undefined {
   return hasTimeSlot(task) ? getDurationMin(task) : task.estimateMin;
 }
 
-/** A first slot that the user chose reminds at its start. Otherwise the reminder is unchanged. */
+/** The slot of a Someday or Reference item appears on no day and has no reminder. */
+export function isTimeSlotIgnored({ status }: Task): boolean {
+  return status === 'someday' || status === 'reference';
+}
+
+/**
+ * Also makes the task available on the slot's date. A first slot that the user chose reminds at its
+ * start. Otherwise the reminder is unchanged.
+ */
 export function createTimeSlotPatch(
   task: Task,
   { start, end }: TimeSlot,
@@ -41,6 +50,8 @@ export function createTimeSlotPatch(
   return {
     start,
     end,
+    ...(isTimeSlotIgnored(task) && { status: 'next' }),
+    deferUntil: clampDeferDate(task, toLocalDate(start)),
     reminderOffsetMin: isFirstUserSlot ? 0 : task.reminderOffsetMin,
     snoozedUntil: undefined,
   };
@@ -74,5 +85,5 @@ export function getInitialTimeSlot(
         time: DEFAULT_START_TIME,
         durationMin: task.estimateMin ?? defaultEstimateMin,
       };
-  return createIntervalFromDuration(toInstant(date < today ? today : date, time), durationMin);
+  return createIntervalFromDuration(toInstant(getLaterDate(date, today), time), durationMin);
 }

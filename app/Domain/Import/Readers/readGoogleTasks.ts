@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { quoteTitle } from '@Domain/Text/quoteTitle';
-import { HOUR_MS, toUtcDate } from '@Domain/Time/instant';
+import { HOUR_MS } from '@Domain/Time/instant';
+import { toUtcDate } from '@Domain/Time/localDate';
 
 import type { ImportContent, ImportedList } from '../importedList';
 import { buildImportedTask } from '../importedTask';

@@ -1,11 +1,5 @@
-import {
-  addMinutes,
-  HOUR_MS,
-  MINUTE_MS,
-  toLocalDate,
-  toUtcDate,
-  type Instant,
-} from '@Domain/Time/instant';
+import { addMinutes, HOUR_MS, MINUTE_MS, toLocalDate, type Instant } from '@Domain/Time/instant';
+import { toUtcDate } from '@Domain/Time/localDate';
 import { getZoneOffsetMin } from '@Domain/Time/timeZone';
 
 import { INBOX_LIST_TITLE, type ImportContent, type ImportedList } from '../importedList';

@@ -1,4 +1,5 @@
 import type { Instant } from '@Domain/Time/instant';
+import { MINUTES_PER_DAY } from '@Domain/Time/minuteOfDay';
 
 import { INBOX_LIST_TITLE, type ImportContent } from '../importedList';
 import {
@@ -31,7 +32,6 @@ const FORMAT = {
 type Row = RowOf<typeof FORMAT>;
 
 const PRIORITIES: Record<number, Priority> = { 1: 'high', 2: 'medium', 3: 'low' };
-const MINUTES_PER_DAY = 24 * 60;
 const LABEL = /(?:^|\s)@(\S+)/g;
 const ATTACHMENT = /\[\[file \{[^{}]*\}\]\]/g;
 const ATTACHMENT_URL = /"file_url": ?"([^"]+)"/;
