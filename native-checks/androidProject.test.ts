@@ -57,6 +57,12 @@ test('a share reaches the running activity instead of creating a second one', as
   expect(getMainActivityOrThrow(await readManifest()).$['android:launchMode']).toBe('singleTask');
 });
 
+test('the main activity clears a repeated intent before any listener reads it', () => {
+  expect(readPrebuildFile('android/app/src/main/java/app/daybraid/MainActivity.kt')).toMatch(
+    /clearRepeatedIntent\(this, savedInstanceState\).*super\.onCreate\(/s,
+  );
+});
+
 test.each(['Agenda', 'Routines'])(
   'the %s widget has a receiver that updates every 30 minutes',
   async (name) => {

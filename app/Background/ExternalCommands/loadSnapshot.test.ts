@@ -5,6 +5,7 @@ import {
 } from '@dev/Scenarios/routineFactories';
 import { selectVisibleRows } from '@Domain/Snapshot/agendaContent';
 import { findSnapshotDay } from '@Domain/Snapshot/buildSnapshot';
+import { serializeWatchSnapshot } from '@Domain/Snapshot/serializeWatchSnapshot';
 import { createTestRuntime } from '@test/createTestServices';
 import { createEvent, createInterval, createTask, parseInstant } from '@test/factories';
 
@@ -111,8 +112,8 @@ describe('routines', () => {
     const snapshot = await createSnapshot({ records: createRecords({ type: 'yesno' }) });
 
     expect(snapshot.days[0].routineRows[0].states).toEqual([
-      { detail: 'To do', streakLabel: '1 day', progress: 0, isDone: false, canLog: true },
-      { detail: 'Done', streakLabel: '2 days', progress: 1, isDone: true, canLog: false },
+      { detail: 'To do · 1 day', compactDetail: 'To do', progress: 0, isDone: false, canLog: true },
+      { detail: 'Done · 2 days', compactDetail: 'Done', progress: 1, isDone: true, canLog: false },
     ]);
   });
 
@@ -160,6 +161,21 @@ describe('routines', () => {
     ]);
   });
 });
+
+test.each([
+  [8, 2],
+  [80, 1],
+])(
+  'with 20 routines whose unit has %d characters, the watch receives %d days',
+  async (unitLength, expectedDayCount) => {
+    const fields = { type: 'quantity', target: 8, unit: 'u'.repeat(unitLength) };
+    const routine = Array.from({ length: 20 }, () => createRoutine(fields));
+
+    const json = serializeWatchSnapshot(await createSnapshot({ records: { routine } }));
+
+    expect(JSON.parse(json).days).toHaveLength(expectedDayCount);
+  },
+);
 
 describe('the countdown', () => {
   async function createCountdown(startTime, fields = {}) {

@@ -12,21 +12,12 @@ import { addDays, type DateRange } from '@Domain/Time/localDate';
 import { buildAgendaContent } from './agendaContent';
 import { buildFocusCountdown } from './focusCountdown';
 import { buildRoutineContent, listRoutineOptions } from './routineContent';
-import type { Notice, Snapshot, SnapshotDay } from './snapshot';
+import type { Snapshot, SnapshotDay } from './snapshot';
+import { CAPTURE_LINK, PRO_NOTICE, STALE_NOTICE, WATCH_LABELS } from './snapshotLabels';
 import { buildSnapshotPalette } from './snapshotPalette';
 
 /** A snapshot from Friday lasts through Monday. */
 const DAY_COUNT = 4;
-
-export const STALE_NOTICE: Notice = {
-  title: 'Time to refresh',
-  message: 'Open Daybraid to see today.',
-};
-
-const PRO_NOTICE: Notice = {
-  title: 'Part of Pro',
-  message: 'Open Daybraid to unlock this with Pro.',
-};
 
 interface SnapshotInputs {
   now: Instant;
@@ -74,6 +65,8 @@ export function buildSnapshot(inputs: SnapshotInputs): Snapshot {
     days,
     staleNotice: STALE_NOTICE,
     proNotice: isPro ? undefined : PRO_NOTICE,
+    captureLink: CAPTURE_LINK,
+    watchLabels: WATCH_LABELS,
     routineOptions: listRoutineOptions(routineSummaries),
     countdown: focusSession && buildFocusCountdown(focusSession, focusTask?.title, dateFormatter),
     appliedCommandIds: inputs.appliedCommandIds,

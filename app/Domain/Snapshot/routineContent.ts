@@ -48,9 +48,10 @@ function listRowStates(summary: RoutineSummary, date: LocalDate): RoutineRowStat
   while (states.length < MAX_STATE_COUNT) {
     const { day, streak } = projectDay(summary, date, value);
     const checkInAmount = getCheckInAmount(routine, day);
+    const compactDetail = formatRowTitle(describeRoutineDay(routine, day));
     states.push({
-      detail: formatRowTitle(describeRoutineDay(routine, day)),
-      streakLabel: streak > 0 ? formatCount(streak, 'day') : undefined,
+      detail: streak > 0 ? `${compactDetail} · ${formatCount(streak, 'day')}` : compactDetail,
+      compactDetail,
       progress: roundAmount(getDayProgress(routine, day)),
       isDone: day.status === 'success',
       canLog: checkInAmount > 0,

@@ -11,6 +11,8 @@ export interface Snapshot {
   staleNotice: Notice;
   /** Set only without Pro. It replaces the Routines widget, Siri's routine reply and the watch app. */
   proNotice?: Notice;
+  captureLink: SnapshotLink;
+  watchLabels: WatchLabels;
   routineOptions: RoutineOption[];
   countdown?: FocusCountdown;
   /** The most recent commands whose effects this snapshot includes. */
@@ -37,6 +39,19 @@ export interface SnapshotPalette {
 export interface Notice {
   title: string;
   message: string;
+}
+
+export interface SnapshotLink {
+  label: string;
+  url: string;
+}
+
+export interface WatchLabels {
+  title: string;
+  dictationButton: string;
+  dictationPrompt: string;
+  pendingCommands: string;
+  completionHint: string;
 }
 
 export interface SnapshotDay {
@@ -81,8 +96,8 @@ export interface RoutineRow {
 
 export interface RoutineRowState {
   detail: string;
-  /** Unset without a streak. */
-  streakLabel?: string;
+  /** `detail` without the streak. */
+  compactDetail: string;
   /** From 0 to 1. */
   progress: number;
   isDone: boolean;

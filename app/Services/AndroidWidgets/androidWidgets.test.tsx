@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import uuid from 'react-native-uuid';
 
 import { createAppRuntime } from '@Background/appRuntime';
 import { readRoutineLogs } from '@Database/routineQueries';
@@ -37,11 +38,14 @@ async function createLauncher(options) {
     listLabels: (...parameters) =>
       renderWidget(...parameters).flatMap((props) => props.accessibilityLabel ?? []),
     findLastControl: (name) => renderWidget(name).findLast((props) => props.clickAction),
-    clickControl: ({ clickAction, clickActionData }) =>
+    clickControl: (
+      { clickAction, clickActionData },
+      { clickId = uuid.v4(), clickedAt = services.clock.getNow() } = {},
+    ) =>
       getHeadlessTask()({
         widgetAction: 'WIDGET_CLICK',
         clickAction,
-        clickActionData: JSON.stringify(clickActionData),
+        clickActionData: JSON.stringify({ ...clickActionData, clickId, clickedAt }),
       }),
   };
 }
@@ -57,14 +61,40 @@ test('an agenda row links to its task, also without Pro', async () => {
   });
 });
 
-test('each tap on a quantity row logs one increment', async () => {
-  const routine = [createRoutine({ title: 'Water', type: 'quantity', target: 8, unit: 'glasses' })];
-  const launcher = await createLauncher({ records: { routine } });
+describe('on a quantity row', () => {
+  const routine = [
+    createRoutine({ id: 'water', title: 'Water', type: 'quantity', target: 8, unit: 'glasses' }),
+  ];
 
-  await launcher.clickControl(launcher.findLastControl('Routines'));
-  await launcher.clickControl(launcher.findLastControl('Routines'));
+  test('each tap logs one increment', async () => {
+    const launcher = await createLauncher({ records: { routine } });
 
-  expect(launcher.listLabels('Routines')).toContain('Log Water, 2 of 8 glasses');
+    await launcher.clickControl(launcher.findLastControl('Routines'));
+    await launcher.clickControl(launcher.findLastControl('Routines'));
+
+    expect(launcher.listLabels('Routines')).toContain('Log Water, 2 of 8 glasses');
+  });
+
+  test('a tap whose task runs twice logs one increment', async () => {
+    const launcher = await createLauncher({ records: { routine } });
+    const control = launcher.findLastControl('Routines');
+
+    await launcher.clickControl(control, { clickId: 'click' });
+    await launcher.clickControl(control, { clickId: 'click' });
+
+    expect(launcher.listLabels('Routines')).toContain('Log Water, 1 of 8 glasses');
+  });
+
+  test('a tap whose task runs after midnight counts for the day of the tap', async () => {
+    const launcher = await createLauncher({ now: '2027-03-11T00:10', records: { routine } });
+    const clickedAt = parseInstant('2027-03-10T23:59');
+
+    await launcher.clickControl(launcher.findLastControl('Routines'), { clickedAt });
+
+    expect(readRoutineLogs(launcher.runtime.database, 'water')).toMatchObject([
+      { date: '2027-03-10' },
+    ]);
+  });
 });
 
 test('a tap on an avoid row logs no slip and keeps the streak', async () => {

@@ -1,7 +1,6 @@
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
-import { commandBodySchema } from '@Domain/ExternalCommands/externalCommand';
-
+import { serializeClick } from './clickActions';
 import { renderAndroidWidget } from './renderAndroidWidget';
 import type { Services } from '../Services';
 
@@ -15,11 +14,7 @@ export function registerAndroidWidgets(
 ): void {
   registerWidgetTaskHandler(async (event) => {
     if (event.widgetAction === 'WIDGET_DELETED') return;
-    const { data: command } = commandBodySchema.safeParse({
-      type: event.clickAction,
-      payload: event.clickActionData,
-    });
-    if (command) commandQueue.enqueueCommand(command);
+    if (event.widgetAction === 'WIDGET_CLICK') commandQueue.enqueueJson(serializeClick(event));
     try {
       await refreshWidgets();
     } catch {

@@ -5,8 +5,9 @@ import type { ColorScheme } from '@Constants/palette';
 import { RADII, SPACING } from '@Constants/theme';
 import { createAppLink } from '@Domain/ExternalCommands/appLink';
 import { selectVisibleRows } from '@Domain/Snapshot/agendaContent';
-import { findSnapshotDay, STALE_NOTICE } from '@Domain/Snapshot/buildSnapshot';
+import { findSnapshotDay } from '@Domain/Snapshot/buildSnapshot';
 import type { Snapshot } from '@Domain/Snapshot/snapshot';
+import { STALE_NOTICE } from '@Domain/Snapshot/snapshotLabels';
 import { buildSnapshotPalette } from '@Domain/Snapshot/snapshotPalette';
 import type { Instant } from '@Domain/Time/instant';
 

@@ -1,5 +1,3 @@
-import type { CommandBody } from '@Domain/ExternalCommands/externalCommand';
-
 export interface QueueEntry {
   /** An external command, unvalidated. */
   json: string;
@@ -9,7 +7,7 @@ export interface QueueEntry {
 
 /** Commands from shares, links, quick actions, controls, tiles, widgets, Siri and the watch. */
 export interface CommandQueue {
-  enqueueCommand(body: CommandBody): void;
+  enqueueJson(json: string): void;
   /** Returns the entries in no particular order. */
   listEntries(): QueueEntry[];
   /** Starts receiving commands. Returns a function that stops it. */

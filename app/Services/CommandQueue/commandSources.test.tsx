@@ -72,6 +72,16 @@ test('a shared page is queued with its title and cleared', () => {
   expect(ShareIntentModule.clearShareIntent).toHaveBeenCalledWith('daybraidShareKey');
 });
 
+test('a shared page with a <base> element keeps its own address', () => {
+  const listCommands = startSource(receiveIosShares);
+  const [, emitChange] = ShareIntentModule.addListener.mock.lastCall;
+  const meta = '{"pageUrl":"https://example.com/tiles"}';
+
+  emitChange({ value: JSON.stringify({ weburls: [{ url: 'https://example.com/', meta }] }) });
+
+  expect(listCommands()).toMatchObject([{ payload: { text: 'https://example.com/tiles' } }]);
+});
+
 test('the quick action that launched the app is queued', () => {
   const listCommands = startSource(receiveIosQuickActions);
 

@@ -40,7 +40,7 @@ export function receiveIosShares(queue: MemoryCommandQueue): Subscription[] {
     const { text, meta } = parseShareIntent(value, {});
     queue.enqueueCommand({
       type: 'captureShare',
-      payload: { text: text ?? '', title: meta?.title ?? undefined },
+      payload: { text: meta?.pageUrl ?? text ?? '', title: meta?.title ?? undefined },
     });
     void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
   });

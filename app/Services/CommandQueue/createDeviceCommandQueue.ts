@@ -20,7 +20,7 @@ export function createDeviceCommandQueue(clock: Clock): CommandQueue {
       : [receiveLinks];
 
   return {
-    enqueueCommand: (body) => memoryQueue.enqueueCommand(body),
+    enqueueJson: (json) => memoryQueue.enqueueJson(json),
     listEntries: () => [...listCommandFiles(openCommandDirectory()), ...memoryQueue.listEntries()],
     subscribe(onChange) {
       const subscriptions = [

@@ -40,8 +40,7 @@ function ProgressRing({ row, state, theme }: RoutineWidgetRowProps): ReactElemen
 
 export function RoutineWidgetRow({ row, state, theme }: RoutineWidgetRowProps): ReactElement {
   const { palette, resolveColor } = theme;
-  const { isDone, canLog } = state;
-  const detail = [state.detail, state.streakLabel].filter(Boolean).join(' · ');
+  const { detail, isDone, canLog } = state;
   const clickAction = canLog
     ? createCommandAction({ type: 'logRoutine', payload: { routineId: row.id } })
     : createLinkAction(row.url);

@@ -3,8 +3,8 @@ import { FlexWidget, ListWidget } from 'react-native-android-widget';
 
 import type { IconName } from '@Constants/icons';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
-import { createAppLink } from '@Domain/ExternalCommands/appLink';
 import type { SnapshotSection } from '@Domain/Snapshot/snapshot';
+import { CAPTURE_LINK } from '@Domain/Snapshot/snapshotLabels';
 
 import { createCircleStyle, styles } from './styles';
 import { WidgetIcon } from './WidgetIcon';
@@ -24,8 +24,8 @@ interface WidgetSectionProps {
 function CaptureButton({ theme: { palette, resolveColor } }: { theme: WidgetTheme }): ReactElement {
   return (
     <FlexWidget
-      {...createLinkAction(createAppLink('capture'))}
-      accessibilityLabel="Capture to Inbox"
+      {...createLinkAction(CAPTURE_LINK.url)}
+      accessibilityLabel={CAPTURE_LINK.label}
       style={createCircleStyle(MIN_TOUCH_SIZE)}
     >
       <FlexWidget
