@@ -13,7 +13,7 @@ export type WindowSizeName = keyof typeof WINDOW_SIZES;
 export function setWindowSize(name: WindowSizeName) {
   const screenSize = WINDOW_SIZES[name === 'splitView' ? 'tabletLandscape' : name];
   Dimensions.set({
-    window: { ...Dimensions.get('window'), ...WINDOW_SIZES[name] },
+    window: { ...Dimensions.get('window'), ...WINDOW_SIZES[name], fontScale: 1 },
     screen: { ...Dimensions.get('screen'), ...screenSize },
   });
 }

@@ -39,6 +39,7 @@ import { VisibleCalendarsScreen } from '@Screens/VisibleCalendars/VisibleCalenda
 import { WeeklyReviewScreen } from '@Screens/WeeklyReview/WeeklyReviewScreen';
 import type { RootStackParamList } from '@Types/navigation';
 
+import { CenteredPage } from './Components/CenteredPage';
 import { createPaneNavigator } from './Panes/createPaneNavigator';
 import { RouteLayout } from './Panes/RouteLayout';
 import { renderWithProGate, type ScreenLayoutProps } from './proRoutes';
@@ -77,6 +78,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen
           name="Onboarding"
           component={OnboardingScreen}
+          layout={({ children }) => <CenteredPage>{children}</CenteredPage>}
           options={{ headerShown: false }}
         />
       </Stack.Navigator>

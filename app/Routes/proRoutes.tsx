@@ -19,6 +19,10 @@ const FEATURES_BY_ROUTE: Partial<Record<keyof RootStackParamList, ProFeature>> =
   Sync: 'sync',
 };
 
+export function isProRoute(routeName: string): boolean {
+  return routeName in FEATURES_BY_ROUTE;
+}
+
 export interface ScreenLayoutProps {
   route: { key: string; name: keyof RootStackParamList };
   children: ReactElement;

@@ -12,6 +12,7 @@ import {
   ScreenLayoutContext,
 } from '@Contexts/ScreenLayoutContext';
 import { createStyles } from '@Hooks/createStyles';
+import { useSizeClass } from '@Hooks/useSizeClass';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -42,9 +43,10 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const { hasCaptureButton, isBesideList, isFullWidth } = useContext(ScreenLayoutContext);
   const capturePosition = hasCaptureButton ? 'none' : captureButton;
+  const controlsHeight = useSizeClass() === 'compact' ? BOTTOM_CONTROLS_HEIGHT : SPACING.sm;
   const contentInsets = footer
     ? { paddingBottom: SPACING.lg, footerHeight }
-    : { paddingBottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT + SPACING.sm, footerHeight: 0 };
+    : { paddingBottom: insets.bottom + controlsHeight + SPACING.sm, footerHeight: 0 };
 
   return (
     <View

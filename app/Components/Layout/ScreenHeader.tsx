@@ -6,7 +6,7 @@ import { Icon } from '@Components/Base/Icon';
 import { IconButton } from '@Components/Base/IconButton';
 import type { LabeledAction } from '@Components/Base/TextButton';
 import { Touchable } from '@Components/Base/Touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
 import { ScreenLayoutContext } from '@Contexts/ScreenLayoutContext';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 
@@ -46,6 +46,7 @@ export function ScreenHeader({
       role="heading"
       variant={isTopLevel ? 'largeTitle' : 'heading'}
       numberOfLines={2}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       isCentered={!isTopLevel}
       style={styles.heading}
     >
@@ -80,6 +81,7 @@ export function ScreenHeader({
             variant={isTopLevel ? 'callout' : 'caption'}
             color="textSecondary"
             numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             isCentered={!isTopLevel}
           >
             {subtitle}
@@ -101,7 +103,7 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1, paddingHorizontal: 2 },
   side: { minWidth: 2 * MIN_TOUCH_SIZE + SPACING.xs, flexDirection: 'row', gap: SPACING.xs },
-  actions: { justifyContent: 'flex-end' },
+  actions: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'flex-end' },
   heading: { flexShrink: 1 },
   titleButton: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
   centered: { justifyContent: 'center' },

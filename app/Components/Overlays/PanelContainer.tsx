@@ -15,8 +15,6 @@ import { createStyles } from '@Hooks/createStyles';
 
 import { SHEET_ANIMATION, type SheetContainerProps } from './sheetContainer';
 
-const PANEL_WIDTH = 520;
-
 /** Centers a sheet in the space above the on-screen keyboard, and scrolls it if it is taller. */
 export function PanelContainer({ isClosing, children }: SheetContainerProps): ReactNode {
   const styles = useStyles();
@@ -67,7 +65,8 @@ const useStyles = createStyles(({ colors }) => ({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   panel: {
     width: '100%',
-    maxWidth: PANEL_WIDTH,
+    maxWidth: 520,
+    maxHeight: 720,
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: RADII.sheet,

@@ -1,71 +1,100 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { AppText } from '@Components/Base/AppText';
 import { Button } from '@Components/Base/Button';
-import { EmptyState } from '@Components/Feedback/EmptyState';
+import { Icon } from '@Components/Base/Icon';
 import type { IconName } from '@Constants/icons';
+import { RADII, SPACING } from '@Constants/theme';
 import { useSheet } from '@Contexts/SheetContext';
+import { createStyles } from '@Hooks/createStyles';
 
 import { getListedRecordType, getScreenName, type ListedRecordType } from './listContents';
 import type { PaneRoute } from './paneRouter';
 import { ShortcutSheet } from '../Shortcuts/ShortcutSheet';
 
-const PANES_DRAWING = {
-  shapes: ['M34 44h84q10 0 10 10v52q0 10-10 10H34q-10 0-10-10V54q0-10 10-10z'],
-  lines: ['M64 44v72', 'M37 63h14', 'M37 97h14'],
-  accentLines: ['M37 80h14', 'M78 80h36', 'M78 97h22'],
-};
-
 interface EmptyStateContent {
-  badgeIcon: IconName;
+  icon: IconName;
   title: string;
   message: string;
 }
 
 const CONTENTS: Record<ListedRecordType | 'browse', EmptyStateContent> = {
   task: {
-    badgeIcon: 'checkmark-sharp',
+    icon: 'checkmark-circle-outline',
     title: 'No task selected',
     message: 'Choose a task to see its notes, dates and handwriting here.',
   },
   project: {
-    badgeIcon: 'folder',
+    icon: 'folder-outline',
     title: 'No project selected',
     message: 'Choose a project to see its actions and progress here.',
   },
   area: {
-    badgeIcon: 'layers',
+    icon: 'layers-outline',
     title: 'No area selected',
     message: 'Choose an area to see its projects and tasks here.',
   },
   context: {
-    badgeIcon: 'at',
+    icon: 'at-outline',
     title: 'No context selected',
     message: 'Choose a context to see what you can do there.',
   },
   routine: {
-    badgeIcon: 'repeat',
+    icon: 'repeat-outline',
     title: 'No routine selected',
     message: 'Choose a routine to see its streak and history here.',
   },
   browse: {
-    badgeIcon: 'grid',
+    icon: 'grid-outline',
     title: 'Nothing open',
     message: 'Projects, imports and settings open here.',
   },
 };
 
+/** Has no illustration, because it also appears beside a list's own empty state. */
 export function DetailEmptyState({ listRoute }: { listRoute: PaneRoute }): ReactNode {
+  const styles = useStyles();
   const { showSheet } = useSheet();
-  const { badgeIcon, ...texts } =
+  const { icon, title, message } =
     CONTENTS[getScreenName(listRoute) === 'Browse' ? 'browse' : getListedRecordType(listRoute)];
   return (
-    <EmptyState drawing={{ ...PANES_DRAWING, badgeIcon }} {...texts}>
+    <View style={styles.container}>
+      <View style={styles.iconFrame}>
+        <Icon name={icon} size={40} color="textSecondary" />
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText variant="callout" color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </AppText>
       <Button
         label="Keyboard shortcuts"
         variant="plain"
         isCompact
         onPress={() => showSheet(<ShortcutSheet />)}
       />
-    </EmptyState>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+  },
+  iconFrame: {
+    width: 84,
+    height: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.sm,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  message: { maxWidth: 250 },
+}));

@@ -54,6 +54,14 @@ describe('panes', () => {
     expect(screen.queryByTestId('detail-pane')).toBeNull();
   });
 
+  test('a locked list shows the paywall without a detail pane', async () => {
+    await renderTabletApp({ entitlement: 'none' });
+
+    await pressControl('Routines');
+
+    expect(screen.queryByTestId('detail-pane')).toBeNull();
+  });
+
   test('an appointment clarified beside the Inbox becomes a calendar event', async () => {
     const task = createTask({ title: 'Dentist', ...createInterval('14:00', '14:30') });
     const { services } = await renderTabletApp({ records: { task: [task] } });

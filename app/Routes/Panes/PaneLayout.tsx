@@ -7,8 +7,8 @@ import { useSizeClass } from '@Hooks/useSizeClass';
 
 import { DetailEmptyState } from './DetailEmptyState';
 import { getRecordId } from './listContents';
-import { getPaneRole } from './paneRoles';
 import { getVisibleRoutes, type PaneRoute } from './paneRouter';
+import { usePaneRole } from './usePaneRole';
 import { useAppShortcuts } from '../Shortcuts/useAppShortcuts';
 import { SidebarLayout } from '../Sidebar/SidebarLayout';
 
@@ -27,7 +27,7 @@ export function PaneLayout({ routes, renderScreen, children }: PaneLayoutProps):
   const hasTwoPanes = useSizeClass() !== 'compact';
   const { listRoute, detailRoutes } = getVisibleRoutes(routes);
   const detailRoute = detailRoutes.at(-1);
-  const listRole = getPaneRole(listRoute.name);
+  const listRole = usePaneRole(listRoute.name);
   const showsEmptyState = hasTwoPanes && listRole === 'list' && !detailRoute;
   useRowHighlight(getRecordId(detailRoutes[0]));
   useAppShortcuts(routes);

@@ -4,8 +4,8 @@ import { useMemo, type ReactNode } from 'react';
 import { ScreenLayoutContext } from '@Contexts/ScreenLayoutContext';
 import { useSizeClass } from '@Hooks/useSizeClass';
 
-import { getPaneRole } from './paneRoles';
 import { getVisibleRoutes, type PaneRoute } from './paneRouter';
+import { usePaneRole } from './usePaneRole';
 import { findDestinationRoute } from '../Sidebar/destinations';
 
 /** Provides the `ScreenLayout` that follows from the pane and the stack position of `route`. */
@@ -17,6 +17,7 @@ export function RouteLayout({
   children: ReactNode;
 }): ReactNode {
   const hasTwoPanes = useSizeClass() !== 'compact';
+  const role = usePaneRole(route.name);
   const isDestination = useNavigationState(
     ({ routes }) => findDestinationRoute(routes)?.key === route.key,
   );
@@ -29,9 +30,9 @@ export function RouteLayout({
       hasCaptureButton: hasTwoPanes,
       isBesideList: hasTwoPanes && route.isInDetailPane,
       isFirstDetail: hasTwoPanes && isFirstDetail,
-      isFullWidth: ['fullWidth', 'fullScreen'].includes(getPaneRole(route.name)),
+      isFullWidth: role === 'fullWidth' || role === 'fullScreen',
     }),
-    [hasTwoPanes, isDestination, isFirstDetail, route.isInDetailPane, route.name],
+    [hasTwoPanes, isDestination, isFirstDetail, route.isInDetailPane, role],
   );
   return <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>;
 }

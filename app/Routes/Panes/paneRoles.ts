@@ -8,7 +8,7 @@ import type { RootStackParamList } from '@Types/navigation';
  * - `fullScreen`: like `fullWidth`, without the sidebar.
  * - `detail`: in the detail pane.
  */
-type PaneRole = 'list' | 'standalone' | 'fullWidth' | 'fullScreen' | 'detail';
+export type PaneRole = 'list' | 'standalone' | 'fullWidth' | 'fullScreen' | 'detail';
 
 const PANE_ROLES: Partial<Record<string, PaneRole>> = {
   Tabs: 'list',

@@ -74,7 +74,7 @@ export function NavigationRail({
 
 const useStyles = createStyles(({ colors }) => ({
   surface: { backgroundColor: colors.surface },
-  column: { flex: 1, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  column: { flex: 1, paddingVertical: SPACING.md },
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

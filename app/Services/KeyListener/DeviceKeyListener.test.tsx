@@ -6,7 +6,7 @@ import { advanceTime } from '@test/userActions';
 
 import { DeviceKeyListener } from './DeviceKeyListener';
 
-jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
+jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn(() => ({})) }));
 
 async function setFocusedInput(input) {
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);

@@ -1,6 +1,6 @@
 import { useKeyEventListener } from 'expo-key-event';
 import { useEffect, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import type { KeyListenerProps } from './KeyListener';
 
@@ -16,6 +16,7 @@ function isTextInputFocused(): boolean {
  */
 export function DeviceKeyListener({ onKeyPress }: KeyListenerProps): null {
   const [isSuspended, setIsSuspended] = useState(isTextInputFocused);
+  const [restartCount, setRestartCount] = useState(0);
 
   // No event covers every loss of focus: an input that unmounts emits no blur event, and with a
   // hardware keyboard Android emits no keyboard events.
@@ -24,16 +25,27 @@ export function DeviceKeyListener({ onKeyPress }: KeyListenerProps): null {
     return () => clearInterval(timer);
   }, []);
 
-  useKeyEventListener(
-    (event) =>
+  const { startListening, stopListening } = useKeyEventListener(
+    (event) => {
       onKeyPress({
         code: event.key,
         character: event.character ?? '',
         hasCommandModifier: Boolean(event.metaKey || event.ctrlKey),
         isRepeat: Boolean(event.repeat),
         isTyping: isTextInputFocused(),
-      }),
+      });
+      if (Platform.OS === 'android' && event.key.startsWith('Arrow'))
+        setRestartCount((count) => count + 1);
+    },
     { listenOnMount: !isSuspended, captureModifiers: true, preventReload: true },
   );
+
+  // The library does not consume arrow keys, so Android can move the focus away from its view.
+  useEffect(() => {
+    if (restartCount === 0) return;
+    stopListening();
+    startListening();
+  }, [restartCount, startListening, stopListening]);
+
   return null;
 }
