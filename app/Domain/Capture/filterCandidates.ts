@@ -129,7 +129,7 @@ function selectSchedulePhrases(text: string, phrases: readonly Phrase[]): Phrase
       !areAlternatives(text, phrase, phrases[index + 1]),
   );
   const hasDate = (phrase: Phrase): boolean => hasKind(phrase, 'date');
-  if (!phrases.some(hasDate)) return acceptedPhrases;
+  if (phrases.length < 2 || !phrases.some(hasDate)) return acceptedPhrases;
   // A time can belong to the rejected date, and would otherwise be scheduled today.
   if (!acceptedPhrases.some(hasDate))
     return acceptedPhrases.filter(
@@ -154,9 +154,9 @@ export function filterCandidates(
     text,
     validCandidates.filter((candidate) => !isName(candidate)),
   );
-  const scheduleCandidates = selectSchedulePhrases(text, phrases).flatMap(
-    (phrase) => phrase.candidates,
-  );
+  const acceptedPhrases = selectSchedulePhrases(text, phrases);
+  if (acceptedPhrases.length === phrases.length) return validCandidates;
+  const scheduleCandidates = acceptedPhrases.flatMap((phrase) => phrase.candidates);
   return validCandidates.filter(
     (candidate) => isName(candidate) || scheduleCandidates.includes(candidate),
   );

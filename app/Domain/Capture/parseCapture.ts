@@ -36,7 +36,13 @@ export function parseCapture(text: string, options: ParseCaptureOptions): Parsed
   const titleEnd = findTitleEnd(text);
   const titleText = text.slice(0, titleEnd);
   const scannedTokens = scanTokens(
-    { text: titleText, today: toLocalDate(now), dateOrder, projectTitles, contextNames: options.contextNames ?? [] },
+    {
+      text: titleText,
+      today: toLocalDate(now),
+      dateOrder,
+      projectTitles,
+      contextNames: options.contextNames ?? [],
+    },
     ignoredRanges,
   );
   const allowedTokens = scannedTokens.filter(
@@ -47,15 +53,25 @@ export function parseCapture(text: string, options: ParseCaptureOptions): Parsed
   const tokens = titleWithoutTokens === '' ? [] : allowedTokens;
   const contextNames = tokens
     .filter((token) => token.kind === 'context')
-    .map((token) => token.name);
+    .map((token) => token.name)
+    .filter((name, index, names) => names.indexOf(name) === index);
   const title = titleWithoutTokens || titleText.trim();
+  const { due, start, end, estimateMin, recurrence } = resolveSchedule(
+    { text: titleText, title, tokens },
+    now,
+    defaultEstimateMin,
+  );
   return {
     title,
     notes: text.slice(titleEnd).trim(),
-    contextNames: [...new Set(contextNames)],
+    contextNames,
     projectTitle: findToken(tokens, 'project')?.title ?? null,
     hasRejectedProject: allowedTokens.length < scannedTokens.length,
     tokens,
-    ...resolveSchedule({ text: titleText, title, tokens }, now, defaultEstimateMin),
+    due,
+    start,
+    end,
+    estimateMin,
+    recurrence,
   };
 }

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@Domain/Text/collapseWhitespace';
+
 import type { TextRange } from './captureToken';
 
 const TRAILING_SEPARATOR = /(?:[,;:]|\s[-–—])$/;
@@ -7,12 +9,13 @@ const LEADING_PUNCTUATION = /^(?:[.,;:!?]+|[-–—])(?=\s|$)/;
 function joinAroundToken(precedingText: string, followingText: string): string {
   const left = precedingText.trim();
   const right = followingText.trim();
+  const trimmedLeft = left.replace(TRAILING_SEPARATOR, '');
+  if (right === '') return trimmedLeft;
   if (/[([]$/.test(left) && /^[)\]]/.test(right))
     return joinAroundToken(left.slice(0, -1), right.slice(1));
 
   const punctuation = LEADING_PUNCTUATION.exec(right)?.[0] ?? '';
   const remainder = right.slice(punctuation.length).trimStart();
-  const trimmedLeft = left.replace(TRAILING_SEPARATOR, '');
   if (left === '' || remainder === '') return trimmedLeft + remainder;
   if (punctuation !== '' && trimmedLeft !== left) return `${trimmedLeft} ${remainder}`;
   const isAttached = /^[.,;:!?)\]]/.test(followingText) || /[([]$/.test(left);
@@ -25,5 +28,5 @@ export function removeTokens(text: string, ranges: readonly TextRange[]): string
   ranges.forEach((range, index) => {
     title = joinAroundToken(title, text.slice(range.end, ranges[index + 1]?.start));
   });
-  return title.replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(title);
 }

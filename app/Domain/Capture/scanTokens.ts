@@ -44,7 +44,12 @@ const MATCHERS: readonly { matchToken: TokenMatcher; prefixes: ReadonlySet<strin
   { matchToken: matchEstimate, prefixes: createWordSet(`${DIGITS} ~ for`) },
 ];
 
-const ALL_PREFIXES = new Set(MATCHERS.flatMap(({ prefixes }) => [...prefixes]));
+const MATCHERS_BY_PREFIX = new Map(
+  MATCHERS.flatMap(({ prefixes }) => [...prefixes]).map((prefix) => [
+    prefix,
+    MATCHERS.filter(({ prefixes }) => prefixes.has(prefix)).map(({ matchToken }) => matchToken),
+  ]),
+);
 
 // A quoted phrase counts as one word, so quoting keeps text from being parsed.
 const WORD = /([a-z]+)\S*|["“][^"“”]*["”]\S*|[^\s([]\S*/gi;
@@ -52,10 +57,10 @@ const WORD = /([a-z]+)\S*|["“][^"“”]*["”]\S*|[^\s([]\S*/gi;
 function matchCandidate(
   input: ScanInput,
   start: number,
-  prefix: string,
+  matchers: readonly TokenMatcher[],
 ): TokenCandidate | undefined {
-  for (const { matchToken, prefixes } of MATCHERS) {
-    const candidate = prefixes.has(prefix) && matchToken(input, start);
+  for (const matchToken of matchers) {
+    const candidate = matchToken(input, start);
     if (candidate) return candidate;
   }
   return undefined;
@@ -65,8 +70,8 @@ function findCandidates(input: ScanInput): TokenCandidate[] {
   const candidates: TokenCandidate[] = [];
   WORD.lastIndex = 0;
   for (let word = WORD.exec(input.text); word; word = WORD.exec(input.text)) {
-    const prefix = word[1]?.toLowerCase() ?? word[0].charAt(0);
-    const candidate = ALL_PREFIXES.has(prefix) && matchCandidate(input, word.index, prefix);
+    const matchers = MATCHERS_BY_PREFIX.get(word[1]?.toLowerCase() ?? word[0].charAt(0));
+    const candidate = matchers && matchCandidate(input, word.index, matchers);
     if (!candidate) continue;
     candidates.push(candidate);
     WORD.lastIndex = candidate.end;

@@ -6,8 +6,6 @@ import type { LocalDate } from '@Domain/Time/localDate';
 
 import type { Project } from './project';
 
-export { isAction };
-
 /** Returns the project's open tasks in manual order. */
 export function selectProjectTasks(tasks: OpenRecords['tasks'], projectId: string): Task[] {
   return [...tasks.values()].filter((task) => task.projectId === projectId).sort(compareByOrder);

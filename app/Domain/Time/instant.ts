@@ -34,8 +34,6 @@ export function toLocalDate(instant: Instant): LocalDate {
   });
 }
 
-export { toUtcDate } from './localDate';
-
 export function toClockTime(instant: Instant): ClockTime {
   const date = new Date(instant);
   return createClockTime(date.getHours(), date.getMinutes());
