@@ -31,7 +31,7 @@ export function CorruptRowBanner(): ReactNode {
     <Banner
       icon="alert-circle"
       title={`Couldn’t read ${formatCount(rowCount, 'saved item')}`}
-      message="Everything else is intact. Sync restores damaged items on its own, or you can restore a backup in Settings."
+      message="Synced items come back on their own. Otherwise, restore a backup in Settings."
       onDismiss={dismissBanner}
     />
   );
