@@ -4,7 +4,8 @@ import { readPrebuildFile } from './prebuild';
 import { listProjectFiles, PROJECT_DIRECTORY } from './projectFiles';
 
 test.each(listProjectFiles(/^patches\//))('%s is applied', (path) => {
-  const result = spawnSync('git', ['apply', '--reverse', '--check', path], {
+  // Some library files have CRLF line endings.
+  const result = spawnSync('git', ['apply', '--reverse', '--check', '--ignore-whitespace', path], {
     cwd: PROJECT_DIRECTORY,
   });
 
