@@ -1,5 +1,6 @@
 import uuid from 'react-native-uuid';
 
+import { checkRecordChanges } from '@Domain/Records/checkRecordChanges';
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import type { RecordChange } from '@Domain/Records/recordTypes';
 import type { CommandContext } from '@Domain/Records/syncedRecord';
@@ -21,5 +22,6 @@ export function runCommand(
   options?: CommitOptions,
 ): Commit {
   const changes = command(runtime.recordStore.getState(), createCommandContext(runtime));
+  checkRecordChanges(changes);
   return commitChanges(runtime, changes, 'local', options);
 }

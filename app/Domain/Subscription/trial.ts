@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
 import { syncedRecordSchema } from '@Domain/Records/syncedRecord';
-import { instantSchema, toUtcDate, type Instant } from '@Domain/Time/instant';
-import { addMonths } from '@Domain/Time/localDate';
+import { instantSchema, type Instant } from '@Domain/Time/instant';
+import { addMonths, toUtcDate } from '@Domain/Time/localDate';
 
 /** Each device creates at most one. The earliest `startedAt` applies to all synced devices. */
 export const trialSchema = syncedRecordSchema.extend({ startedAt: instantSchema });

@@ -8,8 +8,9 @@ import {
 import { Platform } from 'react-native';
 
 import type { CalendarEvent } from '@Domain/Calendar/calendarEvent';
-import { toLocalDate, toUtcDate } from '@Domain/Time/instant';
+import { toLocalDate } from '@Domain/Time/instant';
 import { toInterval, type Interval } from '@Domain/Time/interval';
+import { toUtcDate } from '@Domain/Time/localDate';
 
 function getEventInterval(event: ExpoCalendarEvent): Interval {
   const start = new Date(event.startDate).getTime();
