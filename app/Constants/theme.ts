@@ -53,6 +53,13 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Titles stop growing at this size, at which a long word still fits the width of a phone. */
+const MAX_SCALED_FONT_SIZE = 36;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, Math.max(1, MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize));
+}
+
 const TINT_OPACITY = 0.13;
 
 /** Composites `foreground` at `opacity` (0-1) over `background`. Colors are `#RRGGBB`. */

@@ -6,13 +6,14 @@ import { Card } from '@Components/Base/Card';
 import { Icon } from '@Components/Base/Icon';
 import type { Category } from '@Constants/categories';
 import { SPACING } from '@Constants/theme';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 interface AgendaCardProps extends Pick<Category, 'icon' | 'color'> {
   title: string;
   details: readonly (string | undefined)[];
   /** Overrides `color` for the icon only. */
   iconColor?: string;
-  /** Omits the icon, for cards that share a row. */
+  /** Omits the icon, which leaves the width to the text. */
   isNarrow?: boolean;
   isStruckThrough?: boolean;
   onPress: () => void;
@@ -29,6 +30,7 @@ export function AgendaCard({
   isStruckThrough,
   onPress,
 }: AgendaCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const presentDetails = details.filter(Boolean);
   return (
     <Card
@@ -42,7 +44,7 @@ export function AgendaCard({
         <AppText numberOfLines={2} style={isStruckThrough && styles.struckThrough}>
           {title}
         </AppText>
-        <AppText variant="caption" color={color} numberOfLines={1}>
+        <AppText variant="caption" color={color} numberOfLines={isLargeText ? 2 : 1}>
           {presentDetails.join(' · ')}
         </AppText>
       </View>

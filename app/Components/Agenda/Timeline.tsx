@@ -7,6 +7,7 @@ import type { AgendaItem, DayAgenda } from '@Domain/Agenda/dayAgenda';
 import { buildTimelineRows, type TimelineRow } from '@Domain/Agenda/timeline';
 import type { Interval } from '@Domain/Time/interval';
 import { createStyles } from '@Hooks/createStyles';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useSettings } from '@Hooks/useSettings';
 import { useCurrentMinute, useDateFormatter } from '@Hooks/useTime';
 
@@ -28,6 +29,7 @@ interface TimelineProps {
 export function Timeline({ agenda, FreeInterval, TaskAccessory }: TimelineProps): ReactNode {
   const styles = useStyles();
   const { formatTime } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const rows = buildTimelineRows(agenda, useCurrentMinute(), useSettings());
 
   function renderItem(item: AgendaItem, isNarrow: boolean): ReactNode {
@@ -66,10 +68,10 @@ export function Timeline({ agenda, FreeInterval, TaskAccessory }: TimelineProps)
             key={row.key}
             label={formatTime(Math.max(row.start, agenda.dayInterval.start))}
           >
-            <View style={styles.columns}>
+            <View style={isLargeText ? styles.timeline : styles.columns}>
               {row.items.map((item) => (
-                <View key={item.key} style={styles.column}>
-                  {renderItem(item, row.items.length > 1)}
+                <View key={item.key} style={!isLargeText && styles.column}>
+                  {renderItem(item, isLargeText || row.items.length > 1)}
                 </View>
               ))}
             </View>

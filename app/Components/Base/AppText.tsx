@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorToken, type TextVariant } from '@Constants/theme';
+import { getMaxFontScale, TYPOGRAPHY, type ColorToken, type TextVariant } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 
 export interface AppTextProps extends TextProps {
@@ -23,7 +23,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

@@ -5,6 +5,7 @@ import type { Category } from '@Constants/categories';
 import { RADII, SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createStyles } from '@Hooks/createStyles';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -28,6 +29,7 @@ export function CategoryGrid<Value extends string>({
 }: CategoryGridProps<Value>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
       {options.map(({ value, label, description, icon, color }) => (
@@ -36,7 +38,11 @@ export function CategoryGrid<Value extends string>({
           aria-label={label}
           aria-selected={value === selectedValue}
           accessibilityHint={description}
-          style={[styles.card, value === selectedValue && { borderColor: colors[color] }]}
+          style={[
+            styles.card,
+            isLargeText && styles.fullWidthCard,
+            value === selectedValue && { borderColor: colors[color] },
+          ]}
           onPress={() => onSelect(value)}
         >
           <View style={styles.decoration}>
@@ -61,11 +67,13 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     flexBasis: '40%',
     padding: 14,
+    paddingRight: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
+  fullWidthCard: { flexBasis: '100%' },
   decoration: { position: 'absolute', inset: 0, overflow: 'hidden', borderRadius: RADII.card - 1 },
   cornerCircle: {
     position: 'absolute',

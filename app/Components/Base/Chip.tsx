@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: 300,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },

@@ -12,6 +12,7 @@ interface ChipRowProps {
 
 export function ChipRow({ isScrollable, children }: ChipRowProps): ReactNode {
   if (!isScrollable) return <View style={styles.wrappingRow}>{children}</View>;
+  // On Android, a bottom sheet's pan gesture would cancel React Native's own ScrollView.
   return (
     <ScrollView
       horizontal

@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import type { IconName } from '@Constants/icons';
 import { SPACING, type ColorToken } from '@Constants/theme';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,6 +22,8 @@ export interface ListRowProps extends AccessibilityProps {
   valueColor?: ColorToken;
   /** Defaults to a chevron if the row has `onPress`. Pass `null` for nothing. */
   trailing?: ReactNode;
+  /** A wide control in place of `value`. With large text, both move below the title. */
+  control?: ReactNode;
   onPress?: () => void;
 }
 
@@ -34,34 +37,41 @@ export function ListRow({
   leading = icon && <Icon name={icon} color={iconColor} />,
   value,
   valueColor = 'textSecondary',
+  control,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={16} color="textSecondary" />,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const valueElement =
+    value === undefined ? (
+      control
+    ) : (
+      <AppText
+        variant="callout"
+        color={valueColor}
+        numberOfLines={2}
+        isTabular
+        style={!isLargeText && styles.value}
+      >
+        {value}
+      </AppText>
+    );
   const content = (
     <>
       {leading}
       <View style={styles.labels}>
-        <AppText color={titleColor} numberOfLines={2}>
+        <AppText color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color={subtitleColor} numberOfLines={3}>
+          <AppText variant="caption" color={subtitleColor} numberOfLines={isLargeText ? 6 : 3}>
             {subtitle}
           </AppText>
         )}
+        {isLargeText && <View style={styles.stackedValue}>{valueElement}</View>}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant="callout"
-          color={valueColor}
-          numberOfLines={2}
-          isTabular
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueElement}
       {trailing}
     </>
   );
@@ -83,5 +93,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   labels: { flex: 1, paddingVertical: 9 },
+  stackedValue: { alignItems: 'flex-start' },
   value: { maxWidth: '58%', paddingVertical: SPACING.xs, textAlign: 'right' },
 });

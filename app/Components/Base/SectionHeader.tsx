@@ -38,7 +38,7 @@ export function SectionHeader({
           </AppText>
         )}
       </View>
-      {action && <TextButton {...action} />}
+      {action && <TextButton {...action} style={styles.action} />}
       {trailing}
     </View>
   );
@@ -60,4 +60,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   title: { flexShrink: 1 },
+  action: { maxWidth: '45%' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 import { ChipRow } from '@Components/Base/ChipRow';
+import { ErrorText } from '@Components/Form/ErrorText';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
 import { EMPTY_CAPTURE_DRAFT, setDraftText } from '@Domain/Capture/captureDraft';
 import { captureTask } from '@Domain/Capture/captureTask';
@@ -84,11 +85,7 @@ export function CaptureForm({ undoMessage, onCaptured }: CaptureFormProps): Reac
           The last {formatCount(capture.notes.length, 'character')} will be saved as notes.
         </AppText>
       )}
-      {storageErrorMessage !== undefined && (
-        <AppText role="alert" variant="caption" color="danger">
-          {storageErrorMessage}
-        </AppText>
-      )}
+      <ErrorText message={storageErrorMessage} />
       <CaptureToolbar
         draft={draft}
         canSubmit={capture.title !== ''}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppTextInput, type AppTextInputProps } from '@Components/Form/AppTextInput';
-import { FONT_FAMILIES, TYPOGRAPHY, type ThemeColors } from '@Constants/theme';
+import { FONT_FAMILIES, getMaxFontScale, TYPOGRAPHY, type ThemeColors } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { TOKEN_COLORS } from '@Domain/Capture/captureChips';
@@ -39,6 +39,7 @@ export function CaptureInput({ text, tokens, ...inputProps }: CaptureInputProps)
       placeholder="What’s on your mind?"
       autoFocus
       multiline
+      maxFontSizeMultiplier={getMaxFontScale('title')}
       returnKeyType="done"
       submitBehavior="submit"
       style={styles.input}

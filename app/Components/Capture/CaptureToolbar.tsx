@@ -44,6 +44,7 @@ export function CaptureToolbar({
         icon={draft.flagged ? 'flag' : 'flag-outline'}
         color={draft.flagged ? 'warning' : 'text'}
         label={draft.flagged ? 'Remove flag' : 'Flag'}
+        style={styles.lastIconButton}
         onPress={() => onChangeDraft({ ...draft, flagged: !draft.flagged })}
       />
       <Button
@@ -66,5 +67,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
     marginLeft: -2,
   },
-  submitButton: { flexGrow: 1, marginLeft: SPACING.sm },
+  lastIconButton: { marginRight: SPACING.xs },
+  submitButton: { flexGrow: 1, marginLeft: 2 },
 });

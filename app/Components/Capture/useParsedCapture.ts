@@ -24,8 +24,10 @@ export function useParsedCapture(
     () => selectOpenProjects(projects).map((project) => project.title),
     [projects],
   );
+  const contextNames = listContextNameOptions(contexts);
   return {
     capture: parseCapture(text, {
+      contextNames,
       now,
       dateOrder,
       projectTitles,
@@ -34,7 +36,7 @@ export function useParsedCapture(
       ignoredRanges,
     }),
     suggestions: suggestNames(text, cursorIndex, {
-      context: listContextNameOptions(contexts),
+      context: contextNames,
       project: projectTitles,
     }),
   };

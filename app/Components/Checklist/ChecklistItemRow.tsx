@@ -12,6 +12,7 @@ import {
   validateChecklistText,
 } from '@Domain/Tasks/checklistCommands';
 import type { ChecklistItem } from '@Domain/Tasks/task';
+import { collapseWhitespace } from '@Domain/Text/collapseWhitespace';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
 import { useAutosavedText } from '@Hooks/useAutosavedText';
 import { useTaskActions } from '@Hooks/useTaskActions';
@@ -19,10 +20,6 @@ import { useTaskActions } from '@Hooks/useTaskActions';
 interface ChecklistItemRowProps {
   taskId: string;
   item: ChecklistItem;
-}
-
-function joinLines(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** Saves as the user types. A blank title keeps the stored one. */
@@ -39,7 +36,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
   }
 
   function saveTitle(text: string): boolean {
-    const title = joinLines(text);
+    const title = collapseWhitespace(text);
     if (validateChecklistText(title) !== undefined) return false;
     return title === '' || saveItem({ title });
   }
@@ -73,7 +70,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
           placeholder={item.title}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          errorMessage={validateChecklistText(joinLines(inputProps.value))}
+          errorMessage={validateChecklistText(collapseWhitespace(inputProps.value))}
           {...inputProps}
         />
       </View>

@@ -8,6 +8,7 @@ import { IconButton } from '@Components/Base/IconButton';
 import { TextButton, type LabeledAction } from '@Components/Base/TextButton';
 import type { IconName } from '@Constants/icons';
 import { SPACING, type ColorToken } from '@Constants/theme';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 interface BannerProps {
   icon: IconName;
@@ -27,6 +28,7 @@ export function Banner({
   action,
   onDismiss,
 }: BannerProps): ReactNode {
+  const isActionStacked = useIsLargeText() || onDismiss !== undefined;
   return (
     <Card tint={color} style={styles.banner}>
       <Icon name={icon} color={color} size={22} />
@@ -37,11 +39,12 @@ export function Banner({
             {message}
           </AppText>
         )}
-        {action && onDismiss && (
+        {action && isActionStacked && (
           <TextButton {...action} color={color} style={styles.stackedAction} />
         )}
       </View>
-      {onDismiss ? (
+      {action && !isActionStacked && <TextButton {...action} color={color} style={styles.action} />}
+      {onDismiss && (
         <IconButton
           icon="close"
           label="Dismiss"
@@ -50,8 +53,6 @@ export function Banner({
           style={styles.closeButton}
           onPress={onDismiss}
         />
-      ) : (
-        action && <TextButton {...action} color={color} style={styles.action} />
       )}
     </Card>
   );

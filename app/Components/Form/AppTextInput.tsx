@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ComponentType, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@Constants/theme';
+import { getMaxFontScale, TYPOGRAPHY, type TextVariant } from '@Constants/theme';
 import { IsInBottomSheetContext } from '@Contexts/SheetContext';
 import { useTheme } from '@Contexts/ThemeContext';
 
@@ -29,7 +29,7 @@ export function AppTextInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accentText}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
       {...inputProps}

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 
+import { ErrorText } from './ErrorText';
+
 interface FormFieldProps {
   label: string;
   errorMessage?: string;
@@ -16,11 +18,7 @@ export function FormField({ label, errorMessage, children }: FormFieldProps): Re
         {label}
       </AppText>
       {children}
-      {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      <ErrorText message={errorMessage} />
     </View>
   );
 }

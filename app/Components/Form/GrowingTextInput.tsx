@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@Components/Base/AppText';
-import { TYPOGRAPHY, type ColorToken } from '@Constants/theme';
+import { getMaxFontScale, TYPOGRAPHY, type ColorToken } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { ErrorText } from './ErrorText';
 
 interface GrowingTextInputProps extends AppTextInputProps {
   value: string;
@@ -31,14 +31,11 @@ export function GrowingTextInput({
         segments={[{ text: value, color: colors[color] }]}
         multiline
         scrollEnabled={false}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
         style={[TYPOGRAPHY[variant], style]}
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      <ErrorText message={errorMessage} />
     </>
   );
 }

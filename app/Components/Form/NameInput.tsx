@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { collapseWhitespace } from '@Domain/Text/collapseWhitespace';
 import { useAutosavedText } from '@Hooks/useAutosavedText';
 
 import { GrowingTextInput } from './GrowingTextInput';
@@ -10,10 +11,6 @@ interface NameInputProps {
   validateName: (name: string) => string | undefined;
   /** Returns false if saving failed. */
   onSave: (name: string) => boolean;
-}
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** The editable heading of a detail screen. It saves a valid name when editing ends. */

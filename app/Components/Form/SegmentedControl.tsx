@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 import { Touchable } from '@Components/Base/Touchable';
-import { MIN_TOUCH_SIZE, RADII } from '@Constants/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '@Constants/theme';
 import { createStyles } from '@Hooks/createStyles';
 
 interface SegmentedControlProps<Value extends string> {
@@ -35,6 +35,8 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'onAccent' : 'textSecondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 isCentered
               >
                 {label}

@@ -28,7 +28,7 @@ export function StepperRow({
   return (
     <ListRow
       {...rowProps}
-      trailing={
+      control={
         <View style={styles.stepper}>
           <IconButton
             icon="remove"
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  value: { minWidth: 88 },
+  value: { minWidth: 88, paddingHorizontal: SPACING.xs },
 });

@@ -25,7 +25,7 @@ export function TimeRow({ time, onChange, ...rowProps }: TimeRowProps): ReactNod
   return (
     <ListRow
       {...rowProps}
-      trailing={
+      control={
         <TimePicker
           value={time}
           onChange={onChange}

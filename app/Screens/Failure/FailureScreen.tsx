@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AppText } from '@Components/Base/AppText';
 import { Button } from '@Components/Base/Button';
 import { ERROR_DRAWING } from '@Components/Feedback/drawings';
 import { EmptyState } from '@Components/Feedback/EmptyState';
+import { ErrorText } from '@Components/Form/ErrorText';
 import { SPACING } from '@Constants/theme';
 import { describeError } from '@Domain/Errors/userFacingError';
 import { createStyles } from '@Hooks/createStyles';
@@ -32,7 +32,9 @@ export function FailureScreen({
     setExportErrorMessage(undefined);
     databaseFile
       .shareFile()
-      .catch((exportError) => setExportErrorMessage(describeError(exportError)));
+      .catch((exportError) =>
+        setExportErrorMessage(`Couldn’t export the file. ${describeError(exportError)}`),
+      );
   }
 
   return (
@@ -43,11 +45,7 @@ export function FailureScreen({
           title={title}
           message={`${describeError(error)} Nothing has been deleted.`}
         />
-        {exportErrorMessage !== undefined && (
-          <AppText role="alert" variant="caption" color="danger" isCentered>
-            Couldn’t export the file. {exportErrorMessage}
-          </AppText>
-        )}
+        <ErrorText message={exportErrorMessage} isCentered />
         <Button label="Try again" onPress={onRetry} />
         <Button label="Export data file" variant="plain" onPress={exportDatabase} />
       </ScrollView>
