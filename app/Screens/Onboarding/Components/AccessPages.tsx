@@ -52,7 +52,7 @@ export function CalendarAccessPage(): ReactNode {
   return (
     <OnboardingPage
       title="Organize"
-      subtitle="Step 3 of 3"
+      stepNumber={3}
       footer={
         <AccessButtons
           label="Connect my calendar"
@@ -64,7 +64,7 @@ export function CalendarAccessPage(): ReactNode {
       <EmptyState
         drawing={{ ...CALENDAR_DRAWING, badgeIcon: 'link' }}
         title="See your real day"
-        message="With your calendar, Daybraid shows tasks between your appointments and finds the free gaps. Your events never leave this device."
+        message="Daybraid fits your tasks between your appointments. Your events never leave this device."
       />
     </OnboardingPage>
   );
@@ -89,7 +89,7 @@ export function NotificationAccessPage(): ReactNode {
       <EmptyState
         drawing={BELL_DRAWING}
         title="Start each day with a plan"
-        message={`Get a short digest at ${formatClockTime(digestTime)}, and a reminder when a task that you gave a time begins.`}
+        message={`Get a short digest at ${formatClockTime(digestTime)}, and a reminder when it’s time to start a task.`}
       />
     </OnboardingPage>
   );

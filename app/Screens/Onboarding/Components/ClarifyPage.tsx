@@ -18,7 +18,7 @@ import { useTaskActions } from '@Hooks/useTaskActions';
 import { OnboardingPage } from './OnboardingPage';
 import { useOnboarding } from '../hooks/useOnboarding';
 
-const PAGE_HEADING = { title: 'Clarify', subtitle: 'Step 2 of 3' };
+const PAGE_HEADING = { title: 'Clarify', stepNumber: 2 } as const;
 const OUTCOME_OPTIONS = CLARIFY_OPTIONS.filter(({ value }) =>
   ['next', 'someday', 'reference', 'trash'].includes(value),
 );
@@ -69,7 +69,11 @@ export function ClarifyPage({ task }: { task: Task }): ReactNode {
   }
 
   function submitAnswers(finalAnswers: NextActionAnswers): void {
-    if (executeTaskCommand(task.id, (current) => clarifyAsNextAction(current, finalAnswers)))
+    if (
+      executeTaskCommand(task.id, (current, _now, records) =>
+        clarifyAsNextAction(current, finalAnswers, records),
+      )
+    )
       goToStep('calendarAccess');
   }
 
@@ -82,7 +86,19 @@ export function ClarifyPage({ task }: { task: Task }): ReactNode {
           ? 'A next action is one visible step. Reword it if that helps, then add where and how long.'
           : 'Everything in the Inbox gets one decision.'
       }
-      footer={answers && <Button label="Continue" onPress={() => submitAnswers(answers)} />}
+      footer={
+        answers && (
+          <>
+            <Button
+              label="Change my answer"
+              variant="plain"
+              isCompact
+              onPress={() => setAnswers(undefined)}
+            />
+            <Button label="Continue" onPress={() => submitAnswers(answers)} />
+          </>
+        )
+      }
     >
       <Card>
         <TaskTitleInput task={task} />

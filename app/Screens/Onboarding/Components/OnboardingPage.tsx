@@ -6,32 +6,35 @@ import { AppText } from '@Components/Base/AppText';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
 import { RADII, SPACING } from '@Constants/theme';
-import { ONBOARDING_STEPS } from '@Domain/Onboarding/onboardingState';
 import { createStyles } from '@Hooks/createStyles';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 
-import { useOnboarding } from '../hooks/useOnboarding';
+const STEP_NUMBERS = [1, 2, 3] as const;
 
 interface OnboardingPageProps {
   title: string;
+  /** Omitted on the pages before and after the GTD steps. */
+  stepNumber?: (typeof STEP_NUMBERS)[number];
   subtitle?: string;
   explanation?: string;
-  footer: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 export function OnboardingPage({
   title,
-  subtitle,
+  stepNumber,
+  subtitle = stepNumber && `Step ${stepNumber} of ${STEP_NUMBERS.length}`,
   explanation,
   footer,
   children,
 }: OnboardingPageProps): ReactNode {
   const styles = useStyles();
-  const { step: currentStep } = useOnboarding();
-  const pageDots = (
+  useAnnouncement(subtitle && `${title}. ${subtitle}`);
+  const pageDots = stepNumber && (
     <View aria-hidden style={styles.dots}>
-      {ONBOARDING_STEPS.map((step) => (
-        <View key={step} style={[styles.dot, step === currentStep && styles.currentDot]} />
+      {STEP_NUMBERS.map((dotNumber) => (
+        <View key={dotNumber} style={[styles.dot, dotNumber === stepNumber && styles.currentDot]} />
       ))}
     </View>
   );

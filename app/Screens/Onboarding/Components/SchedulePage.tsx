@@ -31,7 +31,7 @@ export function SchedulePage({ task }: { task: Task }): ReactNode {
   return (
     <OnboardingPage
       title="Organize"
-      subtitle="Step 3 of 3"
+      stepNumber={3}
       explanation="Here is your task in your day. Daybraid only proposes a time; you decide."
       footer={
         <>
@@ -66,7 +66,8 @@ export function SchedulePage({ task }: { task: Task }): ReactNode {
               action={{ label: 'Change', onPress: () => setEditedSlot(timeSlot) }}
             />
           )}
-          <View style={{ pointerEvents: 'none' }}>
+          {/* TalkBack can press a control that ignores touches. The banner states the time. */}
+          <View aria-hidden style={{ pointerEvents: 'none' }}>
             <Timeline agenda={agenda} />
           </View>
         </>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppLogo } from '@Components/Base/AppLogo';
 import { AppText } from '@Components/Base/AppText';
 import { Button } from '@Components/Base/Button';
 import { IconBadge } from '@Components/Base/IconBadge';
@@ -10,6 +9,7 @@ import { ListRow } from '@Components/Base/ListRow';
 import { SPACING } from '@Constants/theme';
 
 import { OnboardingPage } from './OnboardingPage';
+import { WelcomeHero } from './WelcomeHero';
 import { useOnboarding } from '../hooks/useOnboarding';
 
 export function WelcomePage(): ReactNode {
@@ -20,7 +20,7 @@ export function WelcomePage(): ReactNode {
       footer={<Button label="Try it with one task" onPress={() => goToStep('capture')} />}
     >
       <View style={styles.hero}>
-        <AppLogo />
+        <WelcomeHero />
         <AppText variant="largeTitle" isCentered>
           {'Your tasks and events,\nwoven into one day'}
         </AppText>
