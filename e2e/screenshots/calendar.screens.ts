@@ -21,12 +21,14 @@ test('day, week and month', async ({ page }) => {
   await pressControl(page, 'Today');
   await pressControl(page, 'Week');
   await saveScreenshots(page, 'calendar-week');
+  await pressControl(page, '3 Days');
+  await saveScreenshots(page, 'calendar-three-days');
   const blockTouch = await startLongPress(
     page,
     await getPoint(findControl(page, /^Draft quarterly budget/)),
   );
-  await blockTouch.moveTo(await getHourPoint(page, '11:00', 'Saturday'));
-  await saveScreenshots(page, 'calendar-week-drag');
+  await blockTouch.moveTo(await getHourPoint(page, '11:00', 'Friday'));
+  await saveScreenshots(page, 'calendar-three-days-drag');
   await blockTouch.moveTo({ x: 180, y: 10 });
   await blockTouch.endTouch();
   await pressControl(page, 'Month');
@@ -75,6 +77,8 @@ test.describe('with a 12-hour clock', () => {
   test('a crowded week', async ({ page }) => {
     await openCalendar(page, { scenario: 'large', now: '2027-09-15T10:20' });
     await saveScreenshots(page, 'calendar-crowded-day');
+    await pressControl(page, '3 Days');
+    await saveScreenshots(page, 'calendar-crowded-three-days');
     await pressControl(page, 'Week');
     await saveScreenshots(page, 'calendar-crowded-week');
   });

@@ -58,7 +58,7 @@ test('a 45-minute task dragged to 10:00 gets 10:00-10:45 and keeps its due date'
   expect(readTask()).toMatchObject({ ...createInterval('10:00', '10:45'), due: '2027-03-12' });
 });
 
-test.each(['Week', 'Month'])('the dropped task appears once in %s', async (period) => {
+test.each(['3 Days', 'Week', 'Month'])('the dropped task appears once in %s', async (period) => {
   await openCalendar({ due: '2027-03-12' });
 
   await dragTask('schedule', DRAWER_Y, getHourY(10));

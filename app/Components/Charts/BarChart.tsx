@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@Components/Base/AppText';
-import { COMPACT_FONT_SCALE, SPACING, type ColorToken } from '@Constants/theme';
+import { GridText } from '@Components/TimeGrid/GridText';
+import { SPACING, type ColorToken } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createStyles } from '@Hooks/createStyles';
 
@@ -42,7 +42,7 @@ export function BarChart({ bars, gridLines, color }: BarChartProps): ReactNode {
           aria-hidden
           style={[styles.gridLine, { bottom: AXIS_HEIGHT + getHeight(value) - 1 }]}
         >
-          <AxisLabel text={label} />
+          <GridText color="textSecondary">{label}</GridText>
         </View>
       ))}
       {bars.map(({ value, target = 0, axisLabel, accessibilityLabel }, index) => (
@@ -57,25 +57,12 @@ export function BarChart({ bars, gridLines, color }: BarChartProps): ReactNode {
           />
           {axisLabel !== undefined && (
             <View style={styles.axisLabel}>
-              <AxisLabel text={axisLabel} />
+              <GridText color="textSecondary">{axisLabel}</GridText>
             </View>
           )}
         </View>
       ))}
     </View>
-  );
-}
-
-function AxisLabel({ text }: { text: string }): ReactNode {
-  return (
-    <AppText
-      variant="micro"
-      color="textSecondary"
-      numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-    >
-      {text}
-    </AppText>
   );
 }
 

@@ -28,21 +28,22 @@ export function useBlockLines(height: number): { lineCount: number; paddingTop: 
   };
 }
 
+/** The title takes the lines that it needs. Details that no longer fit are clipped as whole lines. */
 export function BlockText({ label, details, height }: BlockTextProps): ReactNode {
   const { lineCount, paddingTop } = useBlockLines(height);
-  const visibleDetails = details.slice(0, lineCount - 1);
+  const maxHeight = lineCount * LINE_HEIGHT * useGridTextScale();
   return (
-    <View style={{ paddingTop }}>
+    <View style={[styles.text, { marginTop: paddingTop, maxHeight }]}>
       <GridText
         variant="captionStrong"
-        numberOfLines={Math.min(lineCount - visibleDetails.length, MAX_TITLE_LINE_COUNT)}
+        numberOfLines={Math.min(lineCount, MAX_TITLE_LINE_COUNT)}
         isStruckThrough={label.isDeclined}
-        style={styles.title}
+        style={styles.line}
       >
         {label.title}
       </GridText>
-      {visibleDetails.map((detail, index) => (
-        <GridText key={index} color={label.color} isTabular>
+      {details.map((detail, index) => (
+        <GridText key={index} color={label.color} isTabular style={styles.line}>
           {detail}
         </GridText>
       ))}
@@ -79,7 +80,8 @@ export function NarrowBlockText({ label, details, height }: BlockTextProps): Rea
 }
 
 const styles = StyleSheet.create({
-  title: { lineHeight: LINE_HEIGHT },
+  text: { overflow: 'hidden' },
+  line: { flexShrink: 0, lineHeight: LINE_HEIGHT },
   narrowText: { marginTop: 2, overflow: 'hidden' },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
 });

@@ -33,5 +33,5 @@ export function GridText({
 
 const styles = StyleSheet.create({
   struckThrough: { textDecorationLine: 'line-through' },
-  condensed: { fontSize: 11, lineHeight: CONDENSED_LINE_HEIGHT, letterSpacing: -0.3 },
+  condensed: { lineHeight: CONDENSED_LINE_HEIGHT, letterSpacing: -0.3 },
 });

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { COMPACT_FONT_SCALE, SPACING } from '@Constants/theme';
@@ -7,9 +8,13 @@ import { MINUTES_PER_HOUR } from '@Domain/Time/minuteOfDay';
 import { useLocalePreferences } from '@Hooks/useTime';
 
 const BASE_HOUR_HEIGHT = 72;
+/** Makes a 15-minute block a full-size touch target. */
+const ZOOMED_HOUR_HEIGHT = 180;
 
-/** Below these widths, a column or a block shows only the essentials. */
-const NARROW_COLUMN_WIDTH = 96;
+/** The width from which seven day columns have room for titles. */
+export const MIN_WIDE_GRID_WIDTH = 640;
+
+/** Below this width, a block omits its time range. */
 const NARROW_BLOCK_WIDTH = 88;
 const BLOCK_GAP = 2;
 
@@ -21,11 +26,12 @@ interface GridSize {
   endHour: number;
 }
 
-interface GridMetrics extends GridSize {
+interface GridMetrics extends Omit<GridSize, 'width'> {
   hourHeight: number;
   /** The width of the hour labels. */
   columnsLeft: number;
   columnWidth: number;
+  /** Several columns share a phone's width, so the hour labels and margins are minimal. */
   isNarrow: boolean;
 }
 
@@ -40,20 +46,27 @@ export interface BlockFrame {
 export const [GridMetricsContext, useGridMetrics] =
   createRequiredContext<GridMetrics>('GridMetricsContext');
 
-export function useGridLayout(size: GridSize): GridMetrics {
+export function useGridLayout(
+  { width, columnCount, startHour, endHour }: GridSize,
+  isZoomed = false,
+): GridMetrics {
   const { uses24HourClock } = useLocalePreferences();
   const textScale = useGridTextScale();
-  const isNarrow = size.width / size.columnCount < NARROW_COLUMN_WIDTH;
-  const narrowLabelWidth = uses24HourClock ? 28 : 42;
-  const columnsLeft = (isNarrow ? narrowLabelWidth : 64) * textScale;
-  const rightMargin = isNarrow ? 0 : SPACING.lg;
-  return {
-    ...size,
-    isNarrow,
-    columnsLeft,
-    hourHeight: Math.round(BASE_HOUR_HEIGHT * textScale),
-    columnWidth: (size.width - columnsLeft - rightMargin) / size.columnCount,
-  };
+  return useMemo(() => {
+    const isNarrow = columnCount > 1 && width < MIN_WIDE_GRID_WIDTH;
+    const narrowLabelWidth = uses24HourClock ? 28 : 42;
+    const columnsLeft = (isNarrow ? narrowLabelWidth : 64) * textScale;
+    const rightMargin = isNarrow ? 0 : SPACING.lg;
+    return {
+      columnCount,
+      startHour,
+      endHour,
+      isNarrow,
+      columnsLeft,
+      hourHeight: isZoomed ? ZOOMED_HOUR_HEIGHT : Math.round(BASE_HOUR_HEIGHT * textScale),
+      columnWidth: (width - columnsLeft - rightMargin) / columnCount,
+    };
+  }, [width, columnCount, startHour, endHour, isZoomed, uses24HourClock, textScale]);
 }
 
 export function useGridTextScale(): number {

@@ -6,39 +6,35 @@ import { CalendarAccessBanner } from '@Components/Calendar/CalendarAccessBanner'
 import { SegmentedControl } from '@Components/Form/SegmentedControl';
 import { Screen } from '@Components/Layout/Screen';
 import { DateSheet } from '@Components/Pickers/DateSheet';
+import { MIN_WIDE_GRID_WIDTH } from '@Components/TimeGrid/gridMetrics';
 import { useSheet } from '@Contexts/SheetContext';
 import { formatMonth } from '@Domain/Time/dateFormatter';
-import { getMonthGridRange, getWeekRange, type LocalDate } from '@Domain/Time/localDate';
+import type { LocalDate } from '@Domain/Time/localDate';
 import { useDayAgendas } from '@Hooks/useDayAgendas';
 import { useLayoutWidth } from '@Hooks/useLayoutWidth';
 import { useLocalePreferences, useToday } from '@Hooks/useTime';
 import type { ScreenProps } from '@Types/navigation';
 
+import { getPeriodRange, PERIOD_OPTIONS, type CalendarPeriod } from './calendarPeriod';
 import { MonthView } from './Components/MonthView';
 import { TimeGridView } from './Components/TimeGridView';
-import type { GridHandle } from './hooks/useHourScrolling';
+import { WeekList } from './Components/WeekList';
+import type { PeriodViewHandle } from './hooks/useHourScrolling';
 import { styles } from './styles';
 
-const PERIOD_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-] as const;
-
 const MIN_WIDTH_FOR_LONG_TITLE = 384;
-
-type CalendarPeriod = (typeof PERIOD_OPTIONS)[number]['value'];
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): ReactNode {
   const { showSheet } = useSheet();
   const { width, onLayout } = useLayoutWidth();
   const { firstWeekday } = useLocalePreferences();
   const [period, setPeriod] = useState<CalendarPeriod>('day');
-  const gridRef = useRef<GridHandle>(null);
+  const handleRef = useRef<PeriodViewHandle>(null);
   const today = useToday();
   const selectedDate = route.params?.date ?? today;
-  const getRange = period === 'month' ? getMonthGridRange : getWeekRange;
-  const { agendas, calendarStatus } = useDayAgendas(getRange(selectedDate, firstWeekday));
+  const { agendas, calendarStatus } = useDayAgendas(
+    getPeriodRange(period, selectedDate, firstWeekday),
+  );
 
   // Today is stored as no date, so that the selection follows the clock past midnight.
   function selectDate(date: LocalDate): void {
@@ -47,12 +43,48 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
 
   function goToToday(): void {
     selectDate(today);
-    gridRef.current?.scrollToCurrentTime();
+    handleRef.current?.scrollToCurrentTime();
   }
 
   function openDay(date: LocalDate): void {
     selectDate(date);
     setPeriod('day');
+  }
+
+  function renderPeriod(): ReactNode {
+    const selectionProps = { selectedDate, onSelectDate: selectDate };
+    const isLoadingEvents = calendarStatus === 'loading';
+    if (period === 'month') {
+      return (
+        <MonthView
+          {...selectionProps}
+          width={width}
+          monthAgendas={agendas}
+          isLoadingEvents={isLoadingEvents}
+        />
+      );
+    }
+    if (period === 'week' && width < MIN_WIDE_GRID_WIDTH) {
+      return (
+        <WeekList
+          handleRef={handleRef}
+          {...selectionProps}
+          agendas={agendas}
+          isLoadingEvents={isLoadingEvents}
+          onOpenDay={openDay}
+        />
+      );
+    }
+    return (
+      <TimeGridView
+        {...selectionProps}
+        isSingleDay={period === 'day'}
+        handleRef={handleRef}
+        width={width}
+        agendas={agendas}
+        onOpenDay={openDay}
+      />
+    );
   }
 
   return (
@@ -72,25 +104,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
         <SegmentedControl options={PERIOD_OPTIONS} selectedValue={period} onSelect={setPeriod} />
         <CalendarAccessBanner status={calendarStatus} message="Appointments are not shown." />
       </View>
-      {period === 'month' ? (
-        <MonthView
-          width={width}
-          monthAgendas={agendas}
-          isLoadingEvents={calendarStatus === 'loading'}
-          selectedDate={selectedDate}
-          onSelectDate={selectDate}
-        />
-      ) : (
-        <TimeGridView
-          period={period}
-          gridRef={gridRef}
-          width={width}
-          weekAgendas={agendas}
-          selectedDate={selectedDate}
-          onSelectDate={selectDate}
-          onOpenDay={openDay}
-        />
-      )}
+      {renderPeriod()}
     </Screen>
   );
 }

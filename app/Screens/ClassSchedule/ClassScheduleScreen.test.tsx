@@ -68,7 +68,7 @@ test('a canceled date is restored in the form', async () => {
     createClassEntry({ title: 'Algebra', excludedDates: ['2027-03-17'] }),
   ]);
 
-  await pressControl(/^Algebra/);
+  await pressControl(/^Algebra, \d/);
   await pressControl('Restore Wednesday 17 March');
   await pressControl('Save class');
 
@@ -78,7 +78,7 @@ test('a canceled date is restored in the form', async () => {
 test('deleting the only class shows the empty state', async () => {
   await openSchedule([createClassEntry({ title: 'Algebra' })]);
 
-  await pressControl(/^Algebra/);
+  await pressControl(/^Algebra, \d/);
   await pressControl('Delete class');
 
   expect(screen.getByText('No classes yet')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { ClassOccurrenceSheet } from '@Components/Agenda/ClassOccurrenceSheet';
 import { FittingTasksSheet } from '@Components/Planning/FittingTasksSheet';
+import { getTouchFrame } from '@Components/TimeGrid/getTouchFrame';
 import { GridBlock } from '@Components/TimeGrid/GridBlock';
 import { GridColumn } from '@Components/TimeGrid/GridColumn';
 import { getBlockFrame, useGridMetrics } from '@Components/TimeGrid/gridMetrics';
@@ -27,31 +28,29 @@ export const DayColumn = memo(function DayColumn({ agenda }: { agenda: DayAgenda
   const openEvent = useEventOpener();
   const { formatInlineDate, formatTimeRange } = useDateFormatter();
   const isToday = useToday() === agenda.date;
+  const blocks = layoutAgendaBlocks(agenda);
+  const columnFrames = blocks.map((block) => getBlockFrame(block, metrics));
 
   function offerFittingTasks(hour: number): void {
     const interval = findFreeIntervalAtHour(agenda, hour, clock.getNow());
     if (interval) showSheet(<FittingTasksSheet interval={interval} />);
-    else showToast({ message: 'No free time is left in that hour', isError: true });
+    else showToast({ message: 'That hour is taken or has passed', isError: true });
   }
 
   function renderBlock({ item, ...position }: Block<AgendaItem>): ReactNode {
     const frame = getBlockFrame(position, metrics);
+    const frames = { frame, touchFrame: getTouchFrame(frame, columnFrames) };
     switch (item.kind) {
       case 'task':
         return (
-          <TaskBlock
-            key={item.key}
-            task={item.task}
-            frame={frame}
-            dayInterval={agenda.dayInterval}
-          />
+          <TaskBlock key={item.key} task={item.task} {...frames} dayInterval={agenda.dayInterval} />
         );
       case 'event':
         return (
           <GridBlock
             key={item.key}
             label={createEventLabel(item.event)}
-            frame={frame}
+            {...frames}
             timeRange={formatTimeRange(item)}
             details={[item.event.status === 'declined' ? 'Declined' : item.event.location]}
             accessibilityHint={item.event.calendarTitle}
@@ -63,7 +62,7 @@ export const DayColumn = memo(function DayColumn({ agenda }: { agenda: DayAgenda
           <GridBlock
             key={item.key}
             label={createClassLabel(item.classEntry)}
-            frame={frame}
+            {...frames}
             timeRange={formatTimeRange(item)}
             details={[item.classEntry.location]}
             onPress={() => showSheet(<ClassOccurrenceSheet item={item} />)}
@@ -78,7 +77,7 @@ export const DayColumn = memo(function DayColumn({ agenda }: { agenda: DayAgenda
       onPressHour={offerFittingTasks}
     >
       <ClockChangeBand agenda={agenda} />
-      {layoutAgendaBlocks(agenda).map(renderBlock)}
+      {blocks.map(renderBlock)}
       {isToday && <CurrentTimeLine dayInterval={agenda.dayInterval} />}
     </GridColumn>
   );

@@ -7,11 +7,9 @@ import { RADII, SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ItemLabel } from '@Domain/CalendarGrid/itemLabels';
 
-type PillSize = 'small' | 'medium' | 'large';
-
 interface ItemPillProps {
   label: ItemLabel;
-  size: PillSize;
+  size: 'small' | 'large';
   prefix?: string;
 }
 
@@ -20,7 +18,7 @@ export function ItemPill({ label, size, prefix }: ItemPillProps): ReactNode {
   const { tints } = useTheme();
   return (
     <View style={[styles.pill, styles[size], { backgroundColor: tints[label.color] }]}>
-      <CalendarStripe label={label} isNarrow={size === 'small'} />
+      <CalendarStripe label={label} />
       {prefix !== undefined && (
         <GridText color={label.color} style={styles.prefix}>
           {prefix}
@@ -28,7 +26,6 @@ export function ItemPill({ label, size, prefix }: ItemPillProps): ReactNode {
       )}
       <GridText
         variant={size === 'large' ? 'captionStrong' : 'micro'}
-        isCondensed={size === 'small'}
         isStruckThrough={label.isDeclined}
         style={styles.title}
       >
@@ -40,22 +37,21 @@ export function ItemPill({ label, size, prefix }: ItemPillProps): ReactNode {
 
 interface ItemPillStackProps {
   labels: readonly ItemLabel[];
-  size: PillSize;
   /** With more labels than this, the last line counts the hidden ones. */
   maxLineCount: number;
 }
 
-export function ItemPillStack({ labels, size, maxLineCount }: ItemPillStackProps): ReactNode {
+export function ItemPillStack({ labels, maxLineCount }: ItemPillStackProps): ReactNode {
   const visibleLabels = labels.length > maxLineCount ? labels.slice(0, maxLineCount - 1) : labels;
   const hiddenCount = labels.length - visibleLabels.length;
   return (
     <View style={styles.stack}>
       {visibleLabels.map((label, index) => (
-        <ItemPill key={index} label={label} size={size} />
+        <ItemPill key={index} label={label} size="small" />
       ))}
       {hiddenCount > 0 && (
-        <GridText color="textSecondary" isCondensed={size === 'small'} isCentered>
-          +{hiddenCount}
+        <GridText color="textSecondary" isCentered>
+          +{hiddenCount} more
         </GridText>
       )}
     </View>
@@ -72,8 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: 6,
   },
-  small: { paddingLeft: SPACING.xs },
-  medium: { paddingLeft: SPACING.sm, paddingRight: 2 },
+  small: { paddingLeft: SPACING.sm, paddingRight: 2 },
   large: { maxWidth: 240, paddingHorizontal: 10, paddingVertical: 7, borderRadius: RADII.sm },
   prefix: { flexShrink: 0 },
   title: { flexShrink: 1 },

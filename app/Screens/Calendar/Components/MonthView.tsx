@@ -8,6 +8,7 @@ import { CALENDAR_DRAWING } from '@Components/Feedback/drawings';
 import { EmptyState } from '@Components/Feedback/EmptyState';
 import { HorizontalSwipe } from '@Components/Layout/HorizontalSwipe';
 import { TaskList } from '@Components/Tasks/TaskList';
+import { MIN_WIDE_GRID_WIDTH } from '@Components/TimeGrid/gridMetrics';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
 import { getAgenda, listItemKinds, type DayAgenda } from '@Domain/Agenda/dayAgenda';
 import { deduplicateTasks } from '@Domain/CalendarGrid/deduplicateTasks';
@@ -17,8 +18,6 @@ import { useDateFormatter, useToday } from '@Hooks/useTime';
 import { PeriodTransition } from './PeriodTransition';
 import { PlanDayChip } from './PlanDayChip';
 import { WideMonthGrid } from './WideMonthGrid';
-
-const MIN_WIDE_GRID_WIDTH = 640;
 
 interface MonthViewProps {
   width: number;

@@ -2,8 +2,10 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { IconButton } from '@Components/Base/IconButton';
 import { HorizontalSwipe } from '@Components/Layout/HorizontalSwipe';
 import { HourLabels } from '@Components/TimeGrid/HourLabels';
+import { SPACING } from '@Constants/theme';
 import type { DayAgenda } from '@Domain/Agenda/dayAgenda';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { createStyles } from '@Hooks/createStyles';
@@ -16,13 +18,16 @@ import { DraggedCard } from '../Drag/DraggedCard';
 import { SlotPreview } from '../Drag/SlotPreview';
 import { useDropHandler } from '../Drag/useDropHandler';
 import { useTaskDrag } from '../Drag/useTaskDrag';
-import { useHourScrolling, type GridHandle } from '../hooks/useHourScrolling';
+import { useHourScrolling, type PeriodViewHandle } from '../hooks/useHourScrolling';
+import { useScrollAnchor } from '../hooks/useScrollAnchor';
 
 interface SchedulingGridProps {
   /** One per column. */
   agendas: readonly DayAgenda[];
   selectedDate: LocalDate;
-  handleRef: Ref<GridHandle>;
+  handleRef: Ref<PeriodViewHandle>;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
   onSwipe: (periodOffset: number) => void;
 }
 
@@ -31,21 +36,39 @@ export function SchedulingGrid({
   agendas,
   selectedDate,
   handleRef,
+  isZoomed,
+  onZoomChange,
   onSwipe,
 }: SchedulingGridProps): ReactNode {
   const styles = useStyles();
   const startDate = agendas[0]?.date ?? selectedDate;
   const taskDrag = useTaskDrag(useDropHandler(startDate));
-  const { controls, viewportRef, scrollRef, dropTarget } = taskDrag;
+  const { controls, viewportRef, scrollRef, scrollOffset, dropTarget } = taskDrag;
   const scrollToInitialHour = useHourScrolling(scrollRef, agendas, handleRef);
+  const { onViewportLayout, saveAnchor, restoreAnchor } = useScrollAnchor(scrollRef, scrollOffset);
+
+  function toggleZoom(): void {
+    saveAnchor();
+    onZoomChange(!isZoomed);
+  }
+
+  function handleContentSizeChange(): void {
+    scrollToInitialHour();
+    restoreAnchor();
+  }
 
   return (
     <DragContext value={controls}>
-      <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <View
+        ref={viewportRef}
+        collapsable={false}
+        style={styles.viewport}
+        onLayout={onViewportLayout}
+      >
         <Animated.ScrollView
           ref={scrollRef}
           testID="timeGrid"
-          onContentSizeChange={scrollToInitialHour}
+          onContentSizeChange={handleContentSizeChange}
         >
           <HorizontalSwipe style={styles.content} onSwipe={onSwipe}>
             <HourLabels />
@@ -60,6 +83,16 @@ export function SchedulingGrid({
           </HorizontalSwipe>
         </Animated.ScrollView>
         <View style={styles.topDivider} />
+        <IconButton
+          icon={isZoomed ? 'contract' : 'expand'}
+          label={isZoomed ? 'Zoom out' : 'Zoom in'}
+          color="textSecondary"
+          backgroundColor="surfaceRaised"
+          isRound
+          disabled={controls.activeSubject !== undefined}
+          style={styles.zoomButton}
+          onPress={toggleZoom}
+        />
         {controls.activeSubject && (
           <DraggedCard subject={controls.activeSubject} taskDrag={taskDrag} startDate={startDate} />
         )}
@@ -74,6 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
   viewport: { flex: 1, zIndex: 1 },
   content: { flexDirection: 'row', overflow: 'hidden' },
   columns: { flexDirection: 'row' },
+  zoomButton: { position: 'absolute', left: SPACING.md, bottom: SPACING.sm },
   topDivider: {
     position: 'absolute',
     top: 0,

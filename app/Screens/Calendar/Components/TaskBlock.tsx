@@ -21,15 +21,18 @@ import { DRAGGABLE_PRESS_PROPS } from '../Drag/DragContext';
 import { DragSource } from '../Drag/DragSource';
 import { useTaskBlockActions } from '../hooks/useTaskBlockActions';
 
-const MIN_WIDTH_WITH_CHECKBOX = 130;
+/** A narrower block has no checkbox, and its resize handle is below the title instead of beside it. */
+const MIN_WIDE_BLOCK_WIDTH = 130;
+const MIN_HEIGHT_FOR_HANDLE_BELOW_TITLE = 32;
 
 interface TaskBlockProps {
   task: ScheduledTask;
   frame: BlockFrame;
+  touchFrame: BlockFrame;
   dayInterval: Interval;
 }
 
-export function TaskBlock({ task, frame, dayInterval }: TaskBlockProps): ReactNode {
+export function TaskBlock({ task, frame, touchFrame, dayInterval }: TaskBlockProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { showSheet } = useSheet();
@@ -37,31 +40,33 @@ export function TaskBlock({ task, frame, dayInterval }: TaskBlockProps): ReactNo
   const { completeTask, accessibilityProps } = useTaskBlockActions(task);
   const { lineCount, paddingTop } = useBlockLines(frame.height);
   const range = toMinuteRange(task, dayInterval);
-  const hasCheckbox = frame.width >= MIN_WIDTH_WITH_CHECKBOX;
-  const hasResizeHandle = !isFrameNarrow(frame) && task.end <= dayInterval.end;
+  const topInset = frame.top - touchFrame.top;
+  const bottomInset = touchFrame.height - frame.height - topInset;
+  const isWide = frame.width >= MIN_WIDE_BLOCK_WIDTH;
+  const hasRoomForHandle =
+    isWide || (!isFrameNarrow(frame) && frame.height >= MIN_HEIGHT_FOR_HANDLE_BELOW_TITLE);
+  const hasResizeHandle = hasRoomForHandle && task.end <= dayInterval.end;
 
   return (
-    <View style={[styles.container, frame]}>
+    <View style={[styles.container, touchFrame]}>
       <DragSource mode="move" taskId={task.id} {...range} style={styles.body}>
         <GridBlock
           {...accessibilityProps}
           {...DRAGGABLE_PRESS_PROPS}
           label={createTaskLabel(task)}
-          frame={{ ...frame, top: 0, left: 0 }}
+          frame={{ ...frame, top: topInset, left: 0 }}
+          touchFrame={{ ...touchFrame, top: 0, left: 0 }}
           timeRange={formatTimeRange(task)}
-          style={[
-            hasCheckbox && styles.checkboxInset,
-            hasResizeHandle && lineCount === 1 && styles.handleInset,
-          ]}
+          style={[isWide && styles.checkboxInset, isWide && lineCount === 1 && styles.handleInset]}
           onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         />
-        {hasCheckbox && (
+        {isWide && (
           <Touchable
             {...DRAGGABLE_PRESS_PROPS}
             role="checkbox"
             aria-label={`Complete ${task.title}`}
             aria-checked={false}
-            style={[styles.checkbox, { paddingTop }]}
+            style={[styles.checkbox, { paddingTop: topInset + paddingTop }]}
             onPress={completeTask}
           >
             <View style={styles.ring} />
@@ -73,10 +78,10 @@ export function TaskBlock({ task, frame, dayInterval }: TaskBlockProps): ReactNo
           <Touchable
             {...DRAGGABLE_PRESS_PROPS}
             aria-label={`Change time of ${task.title}`}
-            style={styles.resizeButton}
+            style={[styles.resizeButton, { paddingBottom: bottomInset + 1 }]}
             onPress={() => showSheet(<TimeSlotSheet task={task} />)}
           >
-            <Icon name="chevron-expand" size={15} color="accentText" />
+            <Icon name="chevron-expand" size={isWide ? 15 : 11} color="accentText" />
           </Touchable>
         </DragSource>
       )}
@@ -102,6 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
     right: 0,
     bottom: 0,
     width: MIN_TOUCH_SIZE,
+    maxWidth: '33%',
     height: '100%',
     maxHeight: MIN_TOUCH_SIZE,
   },
@@ -109,7 +115,6 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    paddingRight: 6,
-    paddingBottom: 2,
+    paddingRight: SPACING.xs,
   },
 }));

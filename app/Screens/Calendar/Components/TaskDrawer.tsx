@@ -10,6 +10,7 @@ import { selectDrawerTasks } from '@Domain/CalendarGrid/drawerTasks';
 import { formatCount } from '@Domain/Text/formatCount';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { createStyles } from '@Hooks/createStyles';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useRecords } from '@Hooks/useRecords';
 import { useToday } from '@Hooks/useTime';
 
@@ -21,6 +22,7 @@ import { useDragControls } from '../Drag/DragContext';
 export function TaskDrawer({ selectedDate }: { selectedDate: LocalDate }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(true);
   const isMovingBlock = useDragControls().activeSubject?.mode === 'move';
   const today = useToday();
@@ -31,6 +33,7 @@ export function TaskDrawer({ selectedDate }: { selectedDate: LocalDate }): React
     () => selectDrawerTasks({ tasks, projects }, date),
     [tasks, projects, date],
   );
+  const countLabel = formatCount(drawerTasks.length, 'task');
   const hasTasks = drawerTasks.length > 0;
 
   return (
@@ -38,14 +41,14 @@ export function TaskDrawer({ selectedDate }: { selectedDate: LocalDate }): React
       <View style={styles.header}>
         {hasTasks ? (
           <Touchable
-            aria-label={`${formatCount(drawerTasks.length, 'task')} to schedule`}
+            aria-label={`${countLabel} to schedule`}
             aria-expanded={isExpanded}
             style={styles.labels}
             onPress={() => setIsExpanded(!isExpanded)}
           >
             <View style={styles.title}>
-              <GridText variant="bodyStrong">
-                {formatCount(drawerTasks.length, 'task')} to schedule
+              <GridText variant="bodyStrong" style={styles.titleText}>
+                {isLargeText ? countLabel : `${countLabel} to schedule`}
               </GridText>
               <Icon
                 name={isExpanded ? 'chevron-down' : 'chevron-up'}
@@ -54,7 +57,7 @@ export function TaskDrawer({ selectedDate }: { selectedDate: LocalDate }): React
               />
             </View>
             {isExpanded && (
-              <GridText variant="caption" color="textSecondary">
+              <GridText variant="caption" color="textSecondary" numberOfLines={2}>
                 Hold and drag onto a time
               </GridText>
             )}
@@ -111,6 +114,7 @@ const useStyles = createStyles(({ colors, tints }) => ({
   },
   labels: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  titleText: { flexShrink: 1 },
   cards: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   dropZone: {
     ...TOP_CORNERS,

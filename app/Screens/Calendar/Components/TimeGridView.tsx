@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode, type Ref } from 'react';
+import { useMemo, useState, type ReactNode, type Ref } from 'react';
 
 import { DayStrip } from '@Components/Calendar/DayStrip';
 import { GridMetricsContext, useGridLayout } from '@Components/TimeGrid/gridMetrics';
@@ -6,59 +6,62 @@ import { getAgenda, type DayAgenda } from '@Domain/Agenda/dayAgenda';
 import { deduplicateTasks } from '@Domain/CalendarGrid/deduplicateTasks';
 import { addDays, type LocalDate } from '@Domain/Time/localDate';
 
+import { ColumnHeaders } from './ColumnHeaders';
 import { DayAllDayRow } from './DayAllDayRow';
 import { SchedulingGrid } from './SchedulingGrid';
-import { WeekHeader } from './WeekHeader';
-import type { GridHandle } from '../hooks/useHourScrolling';
+import type { PeriodViewHandle } from '../hooks/useHourScrolling';
 
 interface TimeGridViewProps {
-  period: 'day' | 'week';
+  /** Shows only `selectedDate` as a column, and `agendas` as the day strip. */
+  isSingleDay: boolean;
   width: number;
-  gridRef: Ref<GridHandle>;
-  weekAgendas: readonly DayAgenda[];
+  handleRef: Ref<PeriodViewHandle>;
+  agendas: readonly DayAgenda[];
   selectedDate: LocalDate;
   onSelectDate: (date: LocalDate) => void;
   onOpenDay: (date: LocalDate) => void;
 }
 
-/** The Day and Week views. They share one grid, so switching keeps the scroll position. */
+/** Days as columns of hours. All periods share one grid, so switching keeps the scroll position. */
 export function TimeGridView({
-  period,
+  isSingleDay,
   width,
-  gridRef,
-  weekAgendas,
+  handleRef,
+  agendas,
   selectedDate,
   onSelectDate,
   onOpenDay,
 }: TimeGridViewProps): ReactNode {
-  const selectedAgenda = getAgenda(weekAgendas, selectedDate);
-  const agendas = useMemo(
-    () => (period === 'week' ? deduplicateTasks(weekAgendas) : [selectedAgenda]),
-    [period, weekAgendas, selectedAgenda],
+  const [isZoomed, setIsZoomed] = useState(false);
+  const selectedAgenda = getAgenda(agendas, selectedDate);
+  const columnAgendas = useMemo(
+    () => (isSingleDay ? [selectedAgenda] : deduplicateTasks(agendas)),
+    [isSingleDay, agendas, selectedAgenda],
   );
-  const metrics = useGridLayout({ width, columnCount: agendas.length, startHour: 0, endHour: 24 });
+  const columnCount = columnAgendas.length;
+  const metrics = useGridLayout({ width, columnCount, startHour: 0, endHour: 24 }, isZoomed);
+
+  function shiftPeriod(periodOffset: number): void {
+    onSelectDate(addDays(selectedDate, periodOffset * columnCount));
+  }
+
   return (
     <GridMetricsContext value={metrics}>
-      {period === 'week' ? (
-        <WeekHeader
-          agendas={agendas}
-          selectedDate={selectedDate}
-          onSelectDate={onSelectDate}
-          onOpenDay={onOpenDay}
-        />
-      ) : (
+      {isSingleDay ? (
         <>
-          <DayStrip agendas={weekAgendas} selectedDate={selectedDate} onSelect={onSelectDate} />
+          <DayStrip agendas={agendas} selectedDate={selectedDate} onSelect={onSelectDate} />
           <DayAllDayRow agenda={selectedAgenda} />
         </>
+      ) : (
+        <ColumnHeaders agendas={columnAgendas} onShiftPeriod={shiftPeriod} onOpenDay={onOpenDay} />
       )}
       <SchedulingGrid
-        handleRef={gridRef}
-        agendas={agendas}
+        handleRef={handleRef}
+        agendas={columnAgendas}
         selectedDate={selectedDate}
-        onSwipe={(periodOffset) =>
-          onSelectDate(addDays(selectedDate, periodOffset * agendas.length))
-        }
+        isZoomed={isZoomed}
+        onZoomChange={setIsZoomed}
+        onSwipe={shiftPeriod}
       />
     </GridMetricsContext>
   );

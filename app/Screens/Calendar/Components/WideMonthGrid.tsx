@@ -38,7 +38,7 @@ export function WideMonthGrid({ agendas, selectedDate, onSelect }: WideMonthGrid
           onPress={() => onSelect(date)}
         />
         <View aria-hidden>
-          <ItemPillStack labels={labels} size="medium" maxLineCount={3} />
+          <ItemPillStack labels={labels} maxLineCount={3} />
         </View>
       </Pressable>
     );

@@ -11,18 +11,18 @@ import { MINUTES_PER_HOUR, toMinuteOfDay } from '@Domain/Time/minuteOfDay';
 import { useSettings } from '@Hooks/useSettings';
 import { useToday } from '@Hooks/useTime';
 
-export interface GridHandle {
+export interface PeriodViewHandle {
   scrollToCurrentTime: () => void;
 }
 
 /**
- * Implements `GridHandle`, and returns a function to call when the content has a size. Its first
+ * Implements `PeriodViewHandle`, and returns a function to call when the content has a size. Its first
  * call scrolls to the current time if today is visible, or else to the start of the planning hours.
  */
 export function useHourScrolling(
   scrollRef: RefObject<ScrollView | null>,
   agendas: readonly DayAgenda[],
-  handleRef: Ref<GridHandle>,
+  handleRef: Ref<PeriodViewHandle>,
 ): () => void {
   const metrics = useGridMetrics();
   const { clock } = useServices();

@@ -1,9 +1,6 @@
 import { useContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ListGroup } from '@Components/Base/ListGroup';
-import { ListRow } from '@Components/Base/ListRow';
-import { SectionHeader } from '@Components/Base/SectionHeader';
 import { GridBlock } from '@Components/TimeGrid/GridBlock';
 import { GridColumn } from '@Components/TimeGrid/GridColumn';
 import {
@@ -13,12 +10,10 @@ import {
   useGridLayout,
 } from '@Components/TimeGrid/gridMetrics';
 import { HourLabels } from '@Components/TimeGrid/HourLabels';
-import { CATEGORIES } from '@Constants/categories';
 import { SPACING } from '@Constants/theme';
 import { ContentInsetsContext } from '@Contexts/ScreenLayoutContext';
 import type { Block } from '@Domain/CalendarGrid/blockLayout';
 import { createClassLabel } from '@Domain/CalendarGrid/itemLabels';
-import { getClassColorToken } from '@Domain/Classes/classColors';
 import type { ClassEntry } from '@Domain/Classes/classEntry';
 import { describeWeekInterval, type ClassTimetable } from '@Domain/Classes/classTimetable';
 import { formatWeekday } from '@Domain/Time/dateFormatter';
@@ -27,22 +22,20 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useLayoutWidth } from '@Hooks/useLayoutWidth';
 import { useDateFormatter } from '@Hooks/useTime';
 
+import { ClassList } from './ClassList';
+import { formatClassTime } from './formatClassTime';
 import { WeekdayHeader } from './WeekdayHeader';
 
 export function Timetable({ timetable }: { timetable: ClassTimetable }): ReactNode {
   const navigation = useAppNavigation();
   const { paddingBottom } = useContext(ContentInsetsContext);
-  const { formatClockTime } = useDateFormatter();
+  const dateFormatter = useDateFormatter();
   const { width, onLayout } = useLayoutWidth();
   const { columns, startHour, endHour, endedClasses } = timetable;
   const metrics = useGridLayout({ width, columnCount: columns.length, startHour, endHour });
 
   function editClass({ id }: ClassEntry): void {
     navigation.navigate('ClassForm', { classEntryId: id });
-  }
-
-  function formatClassTime({ start, end }: ClassEntry): string {
-    return `${formatClockTime(start)}–${formatClockTime(end)}`;
   }
 
   function renderBlock({ item: classEntry, ...position }: Block<ClassEntry>): ReactNode {
@@ -53,9 +46,9 @@ export function Timetable({ timetable }: { timetable: ClassTimetable }): ReactNo
         key={id}
         label={createClassLabel(classEntry)}
         frame={frame}
-        timeRange={formatClassTime(classEntry)}
+        timeRange={formatClassTime(classEntry, dateFormatter)}
         details={[
-          isFrameNarrow(frame) ? formatClockTime(start) : undefined,
+          isFrameNarrow(frame) ? dateFormatter.formatClockTime(start) : undefined,
           location,
           weekInterval > 1 ? describeWeekInterval(weekInterval) : undefined,
         ]}
@@ -83,23 +76,14 @@ export function Timetable({ timetable }: { timetable: ClassTimetable }): ReactNo
             </GridColumn>
           ))}
         </View>
-        {endedClasses.length > 0 && (
-          <View style={styles.endedClasses}>
-            <SectionHeader title="Past terms" detail={String(endedClasses.length)} />
-            <ListGroup>
-              {endedClasses.map((classEntry) => (
-                <ListRow
-                  key={classEntry.id}
-                  title={classEntry.title}
-                  subtitle={`${formatWeekday(classEntry.weekday)} ${formatClassTime(classEntry)}`}
-                  icon={CATEGORIES.classEntry.icon}
-                  iconColor={getClassColorToken(classEntry.color)}
-                  onPress={() => editClass(classEntry)}
-                />
-              ))}
-            </ListGroup>
-          </View>
-        )}
+        <View style={styles.lists}>
+          <ClassList
+            title="Your classes"
+            classEntries={columns.flatMap(({ blocks }) => blocks.map(({ item }) => item))}
+            onPress={editClass}
+          />
+          <ClassList title="Past terms" classEntries={endedClasses} onPress={editClass} />
+        </View>
       </ScrollView>
     </GridMetricsContext>
   );
@@ -107,5 +91,5 @@ export function Timetable({ timetable }: { timetable: ClassTimetable }): ReactNo
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', paddingTop: SPACING.sm },
-  endedClasses: { paddingHorizontal: SPACING.lg },
+  lists: { paddingHorizontal: SPACING.lg },
 });
