@@ -10,6 +10,7 @@ import {
   type NotificationState,
 } from '@Domain/Notifications/notificationState';
 import { onboardingStateSchema, type OnboardingState } from '@Domain/Onboarding/onboardingState';
+import { acceptedOverlapsSchema, type AcceptedOverlaps } from '@Domain/Planning/acceptedOverlaps';
 import { settingsSchema, type Settings } from '@Domain/Settings/settings';
 import type { Services } from '@Services/Services';
 import type { SqlDatabase } from '@Services/SqlDatabase/SqlDatabase';
@@ -45,6 +46,7 @@ export interface StoreRuntime {
   captureDraftStore: PersistedStore<CaptureDraft>;
   inkPreferencesStore: PersistedStore<InkPreferences>;
   onboardingStore: PersistedStore<OnboardingState>;
+  acceptedOverlapsStore: PersistedStore<AcceptedOverlaps>;
   navigationRequestStore: NavigationRequestStore;
   overlayRequestStore: OverlayRequestStore;
 }
@@ -78,6 +80,7 @@ export function createStoreRuntime(services: Services): StoreRuntime {
     captureDraftStore: createPersistedStore(keyValueStore, 'captureDraft', captureDraftSchema),
     inkPreferencesStore: createBestEffortStore(keyValueStore, 'ink', inkPreferencesSchema),
     onboardingStore: createPersistedStore(keyValueStore, 'onboarding', onboardingStateSchema),
+    acceptedOverlapsStore: createBestEffortStore(keyValueStore, 'overlaps', acceptedOverlapsSchema),
     navigationRequestStore: createNavigationRequestStore(events),
     overlayRequestStore: createOverlayRequestStore(),
   };

@@ -1,3 +1,4 @@
+import { openCalendar } from '../calendarPage';
 import { openApp, pressControl, test, typeText } from '../previewTest';
 import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
@@ -35,6 +36,19 @@ test('evening without calendar access', async ({ page }) => {
   await saveScreenshots(page, 'plan-day-ended');
   await pressControl(page, 'Plan tomorrow');
   await saveScreenshots(page, 'plan-calendar-denied');
+});
+
+test('no tasks to plan', async ({ page }) => {
+  await openCalendar(page, { scenario: 'empty' });
+  await pressControl(page, 'Schedule a task today at 11:00');
+  await saveScreenshots(page, 'plan-gap-empty');
+  await pressControl(page, 'New task at 11:00');
+  await typeText(page, 'What will you do?', 'Revise for the exam');
+  await saveScreenshots(page, 'plan-gap-new-task');
+  await pressControl(page, 'Schedule');
+  await pressControl(page, 'Undo');
+  await pressControl(page, 'Plan today');
+  await saveScreenshots(page, 'plan-empty');
 });
 
 test('free tier', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 
+import { Button } from '@Components/Base/Button';
 import { EmptyState } from '@Components/Feedback/EmptyState';
 import { SheetHeader } from '@Components/Overlays/SheetHeader';
 import { SearchableList } from '@Components/Pickers/SearchableList';
@@ -15,11 +16,12 @@ import { useDateFormatter } from '@Hooks/useTime';
 
 import { FREE_TIME_DRAWING } from './drawings';
 import { FittingTaskRow } from './FittingTaskRow';
+import { NewTaskSheet } from './NewTaskSheet';
 import { usePlanningInputs } from './usePlanningInputs';
 
 /** Offers the tasks that fit the free `interval`, and schedules the chosen one as early as possible. */
 export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNode {
-  const { closeSheet } = useSheet();
+  const { closeSheet, showSheet } = useSheet();
   const { updateTask } = useTaskActions();
   const { formatRelativeDate, formatTime, formatTimeRange } = useDateFormatter();
   const date = toLocalDate(interval.start);
@@ -36,11 +38,23 @@ export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNo
     closeSheet();
   }
 
+  function openNewTaskSheet(): void {
+    closeSheet();
+    showSheet(<NewTaskSheet freeInterval={interval} />);
+  }
+
   return (
     <>
       <SheetHeader
         title={`What fits in ${formatDuration(getDurationMin(interval))}`}
         subtitle={`${formatRelativeDate(date)} ${formatTimeRange(interval)}`}
+      />
+      <Button
+        label={`New task at ${formatTime(interval.start)}`}
+        icon="add"
+        variant="secondary"
+        isCompact
+        onPress={openNewTaskSheet}
       />
       {proposals.length === 0 ? (
         <EmptyState
@@ -48,8 +62,8 @@ export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNo
           title="Nothing fits here"
           message={
             candidates.length === 0
-              ? 'No next action is waiting for a time. Capture a task or clarify your Inbox.'
-              : 'Your next actions need a longer gap or other hours. Try another time.'
+              ? 'No next action is waiting for a time.'
+              : 'Your next actions need a longer gap or other hours.'
           }
         />
       ) : (

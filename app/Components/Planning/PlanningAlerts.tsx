@@ -1,78 +1,88 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
 import { Icon } from '@Components/Base/Icon';
+import { IconButton } from '@Components/Base/IconButton';
+import type { LabeledAction } from '@Components/Base/TextButton';
 import { Touchable } from '@Components/Base/Touchable';
 import type { IconName } from '@Constants/icons';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
 import type { DayAgenda } from '@Domain/Agenda/dayAgenda';
 import { describeDeadlineWarning } from '@Domain/Planning/deadlineWarning';
-import { selectReplanTasks, type ReplanTasks } from '@Domain/Planning/replan';
-import { formatCount } from '@Domain/Text/formatCount';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
-import { useRecords } from '@Hooks/useRecords';
-import { useCurrentMinute, useDateFormatter } from '@Hooks/useTime';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
+import { useDateFormatter } from '@Hooks/useTime';
 
 import { useDeadlineWarning } from './useDeadlineWarning';
+import { useReplanOffer } from './useReplanOffer';
 
-interface AlertRowProps {
+interface AlertRowProps extends LabeledAction {
   icon: IconName;
   message: string;
-  actionLabel: string;
-  onPress: () => void;
+  trailing?: ReactNode;
 }
 
-function AlertRow({ icon, message, actionLabel, onPress }: AlertRowProps): ReactNode {
+function AlertRow({ icon, message, label, trailing, onPress }: AlertRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable aria-label={`${message}. ${actionLabel}`} style={styles.row} onPress={onPress}>
-      <Icon name={icon} color="warning" />
-      <AppText variant="caption" style={styles.message}>
-        {message}
-      </AppText>
-      <AppText variant="captionStrong" color="warning">
-        {actionLabel}
-      </AppText>
-    </Touchable>
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`${message}. ${label}`}
+        style={[styles.row, styles.button]}
+        onPress={onPress}
+      >
+        <Icon name={icon} color="warning" />
+        <View style={[styles.labels, !isLargeText && styles.row]}>
+          <AppText variant="caption" style={styles.message}>
+            {message}
+          </AppText>
+          <AppText variant="captionStrong" color="warning">
+            {label}
+          </AppText>
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
   );
-}
-
-function describeReplanTasks({ missedTasks, conflictingTasks }: ReplanTasks): string {
-  const taskCount = missedTasks.length + conflictingTasks.length;
-  return missedTasks.length === 0
-    ? `${formatCount(taskCount, 'task clashes', 'tasks clash')} with your calendar`
-    : `${formatCount(taskCount, 'task needs', 'tasks need')} a new time`;
 }
 
 /** The replan offer and the deadline warning, in one card. `agenda` must be today's. */
 export function PlanningAlerts({ agenda }: { agenda: DayAgenda }): ReactNode {
   const navigation = useAppNavigation();
-  const now = useCurrentMinute();
   const dateFormatter = useDateFormatter();
-  const tasks = useRecords((records) => records.tasks);
+  const replanOffer = useReplanOffer(agenda);
   const { warning } = useDeadlineWarning();
-  const replanTasks = useMemo(() => selectReplanTasks(tasks, agenda, now), [tasks, agenda, now]);
-  const replanTaskIds = [...replanTasks.missedTasks, ...replanTasks.conflictingTasks].map(
-    (task) => task.id,
-  );
 
-  if (replanTaskIds.length === 0 && !warning) return null;
+  if (!replanOffer && !warning) return null;
   return (
     <Card tint="warning" style={styles.card}>
-      {replanTaskIds.length > 0 && (
+      {replanOffer && (
         <AlertRow
           icon="refresh-circle"
-          message={describeReplanTasks(replanTasks)}
-          actionLabel="Replan"
-          onPress={() => navigation.navigate('PlanDay', { replanTaskIds })}
+          message={replanOffer.message}
+          label="Replan"
+          trailing={
+            replanOffer.acceptOverlaps && (
+              <IconButton
+                icon="close"
+                label="Keep as planned"
+                color="textSecondary"
+                backgroundColor="none"
+                style={styles.closeButton}
+                onPress={replanOffer.acceptOverlaps}
+              />
+            )
+          }
+          onPress={() => navigation.navigate('PlanDay', { replanTaskIds: replanOffer.taskIds })}
         />
       )}
       {warning && (
         <AlertRow
           icon="alert-circle"
           message={describeDeadlineWarning(warning, dateFormatter)}
-          actionLabel="Show"
+          label="Show"
           onPress={() => navigation.navigate('Deadlines')}
         />
       )}
@@ -82,12 +92,14 @@ export function PlanningAlerts({ agenda }: { agenda: DayAgenda }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+  row: { flexDirection: 'row', alignItems: 'center' },
+  button: { flex: 1, minHeight: MIN_TOUCH_SIZE, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  labels: {
+    flex: 1,
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  message: { flexShrink: 1 },
+  closeButton: { marginLeft: -SPACING.sm },
 });

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { hasTimeSlot } from '@Domain/Tasks/timeSlot';
 import { createInterval, createTask } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
+import { pressControl, typeText } from '@test/userActions';
 
 /** Renders Today at 08:50, with an event from 09:00 to 12:00. */
 function renderToday(taskFields, options = {}) {
@@ -26,6 +26,32 @@ test('a free gap schedules the chosen task, with Undo', async () => {
 
   await pressControl('Undo');
   expect(readRecords('task')[0].start).toBeUndefined();
+});
+
+test('a new task in a free gap ends where the gap does', async () => {
+  const { readRecords, runtime } = await renderToday([
+    { estimateMin: 10 },
+    createInterval('12:45', '21:00'),
+  ]);
+  await act(async () => runtime.settingsStore.updateState({ defaultEstimateMin: 60 }));
+  await pressControl('45 min free, 1 task fits');
+  await pressControl('New task at 12:00');
+
+  await typeText('What will you do?', 'Revise');
+  await pressControl('Schedule');
+
+  expect(readRecords('task').find(({ title }) => title === 'Revise')).toMatchObject({
+    status: 'next',
+    ...createInterval('12:00', '12:45'),
+  });
+});
+
+test('a deliberate overlap can be kept, which removes the replan offer', async () => {
+  await renderToday([createInterval('10:00', '11:00')]);
+
+  await pressControl('Keep as planned');
+
+  expect(screen.queryByText('Replan')).toBeNull();
 });
 
 test('Replan moves only the missed and the conflicting task', async () => {

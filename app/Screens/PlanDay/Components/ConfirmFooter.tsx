@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { AppText } from '@Components/Base/AppText';
 import { Button } from '@Components/Base/Button';
 import type { LabeledAction } from '@Components/Base/TextButton';
+import { COMPACT_FONT_SCALE } from '@Constants/theme';
 import { formatCount } from '@Domain/Text/formatCount';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 
 import type { ConfirmationState, PlanConfirmation } from '../hooks/usePlanConfirmation';
 import type { PlanReview } from '../hooks/usePlanReview';
@@ -26,15 +28,16 @@ export function ConfirmFooter({
   confirmation: { state, confirmPlan },
   nextDayAction,
 }: ConfirmFooterProps): ReactNode {
+  const warning = WARNINGS[state.status];
+  useAnnouncement(warning);
   if (review.plan.proposals.length === 0) return <Button {...nextDayAction} />;
   const acceptedCount = review.acceptedProposals.length;
-  const warning = WARNINGS[state.status];
   return (
     <>
       <AppText
-        aria-live="polite"
         variant={warning ? 'captionStrong' : 'caption'}
         color={warning ? 'warning' : 'textSecondary'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         isCentered
       >
         {warning ?? 'Nothing is scheduled until you confirm.'}

@@ -5,13 +5,14 @@ import { EmptyState } from '@Components/Feedback/EmptyState';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
 import { CalendarLoadingView } from '@Components/Planning/CalendarLoadingView';
-import { DAY_END_DRAWING, FREE_TIME_DRAWING } from '@Components/Planning/drawings';
+import { DAY_END_DRAWING } from '@Components/Planning/drawings';
 import { SPACING } from '@Constants/theme';
 import { useSheet } from '@Contexts/SheetContext';
 import { addDays, type LocalDate } from '@Domain/Time/localDate';
 import { useDateFormatter } from '@Hooks/useTime';
 
 import { ConfirmFooter } from './ConfirmFooter';
+import { NoCandidatesState } from './NoCandidatesState';
 import { PlanningSettingsSheet } from './PlanningSettingsSheet';
 import { PlanReviewContent } from './PlanReviewContent';
 import { PlanSuccess } from './PlanSuccess';
@@ -80,13 +81,7 @@ export function PlanFlow({ date, replanTaskIds, onDateChange }: PlanFlowProps): 
             action={nextDayAction}
           />
         )}
-        {review.status === 'noCandidates' && (
-          <EmptyState
-            drawing={FREE_TIME_DRAWING}
-            title="Nothing to plan"
-            message="No next action is waiting for a time. Capture a task or clarify your Inbox."
-          />
-        )}
+        {review.status === 'noCandidates' && <NoCandidatesState />}
         {review.status === 'ready' && <PlanReviewContent review={review} />}
       </ScreenScrollView>
     </Screen>

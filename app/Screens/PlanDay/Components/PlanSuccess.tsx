@@ -34,7 +34,7 @@ export function PlanSuccess({ screenTitle, date, proposals, onUndo }: PlanSucces
     </>
   );
   return (
-    <Screen title={screenTitle} dismissButton="close" footer={footer}>
+    <Screen title={screenTitle} dismissButton="close" captureButton="none" footer={footer}>
       <ScreenScrollView>
         <SuccessView
           title="Your day is planned"

@@ -1,29 +1,22 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
+import { IntervalAxis } from '@Components/Charts/IntervalAxis';
+import { IntervalBar } from '@Components/Charts/IntervalBar';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { omitMovedTasks } from '@Domain/Planning/dayPlan';
 import { formatDuration } from '@Domain/Time/formatDuration';
-import { sumDurationMin, type Interval } from '@Domain/Time/interval';
-import { createStyles } from '@Hooks/createStyles';
+import { sumDurationMin } from '@Domain/Time/interval';
 import { useDateFormatter } from '@Hooks/useTime';
 
 import { getBusyItemColor } from './getBusyItemColor';
 import type { PlanReview } from '../hooks/usePlanReview';
 
-function getSegmentPosition(segment: Interval, { start, end }: Interval): ViewStyle {
-  return {
-    left: `${(100 * Math.max(0, segment.start - start)) / (end - start)}%`,
-    right: `${(100 * Math.max(0, end - segment.end)) / (end - start)}%`,
-  };
-}
-
 /** The planned and the remaining time, with a bar that shows the planning window to scale. */
 export function PlanSummary({ review }: { review: PlanReview }): ReactNode {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { formatTime } = useDateFormatter();
   const { plan, acceptedProposals, remainingIntervals } = review;
@@ -35,6 +28,15 @@ export function PlanSummary({ review }: { review: PlanReview }): ReactNode {
     acceptedProposals.map(({ task }) => task),
   );
 
+  const segments = [
+    ...busyItems.map((item) => ({
+      interval: item,
+      color: colors[getBusyItemColor(item)],
+      isDimmed: true,
+    })),
+    ...acceptedProposals.map((proposal) => ({ interval: proposal, color: colors.accent })),
+  ];
+
   return (
     <Card>
       <AppText variant="title" isTabular>
@@ -44,55 +46,12 @@ export function PlanSummary({ review }: { review: PlanReview }): ReactNode {
         {freeMin === 0 ? 'No time' : formatDuration(freeMin)} stays free until{' '}
         {formatTime(planningWindow.end)}
       </AppText>
-      <View aria-hidden>
-        <View style={styles.track}>
-          {busyItems.map((item) => (
-            <View
-              key={item.key}
-              style={[
-                styles.segment,
-                styles.busySegment,
-                getSegmentPosition(item, planningWindow),
-                { backgroundColor: colors[getBusyItemColor(item)] },
-              ]}
-            />
-          ))}
-          {acceptedProposals.map((proposal) => (
-            <View
-              key={proposal.task.id}
-              style={[styles.segment, getSegmentPosition(proposal, planningWindow)]}
-            />
-          ))}
-        </View>
-        <View style={styles.axis}>
-          {[planningWindow.start, planningWindow.end].map((instant) => (
-            <AppText key={instant} variant="micro" color="textSecondary" isTabular>
-              {formatTime(instant)}
-            </AppText>
-          ))}
-        </View>
-      </View>
+      <IntervalBar range={planningWindow} segments={segments} style={styles.bar} />
+      <IntervalAxis range={planningWindow} />
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  track: {
-    height: 12,
-    overflow: 'hidden',
-    marginTop: SPACING.md,
-    borderRadius: 4,
-    backgroundColor: colors.surfaceRaised,
-  },
-  segment: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    minWidth: 2,
-    marginRight: 1,
-    borderRadius: 3,
-    backgroundColor: colors.accent,
-  },
-  busySegment: { opacity: 0.5 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
-}));
+const styles = StyleSheet.create({
+  bar: { height: 12, marginTop: SPACING.md },
+});

@@ -57,11 +57,12 @@ const styles = StyleSheet.create({
   timeline: { gap: 6, marginTop: SPACING.xs },
   busyCard: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: RADII.sm,
   },
-  busyTitle: { flex: 1 },
+  busyTitle: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -13,6 +13,7 @@ import type { Proposal } from '@Domain/Planning/proposal';
 import { formatDuration } from '@Domain/Time/formatDuration';
 import { getDurationMin } from '@Domain/Time/interval';
 import { createStyles } from '@Hooks/createStyles';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useCurrentMinute, useDateFormatter } from '@Hooks/useTime';
 
 import type { PlanReview } from '../hooks/usePlanReview';
@@ -28,6 +29,7 @@ export function ProposalRow({ proposal, review }: ProposalRowProps): ReactNode {
   const { haptics } = useServices();
   const now = useCurrentMinute();
   const dateFormatter = useDateFormatter();
+  const lineCount = useIsLargeText() ? 4 : 2;
   const { task } = proposal;
   const isAccepted = review.acceptedProposals.includes(proposal);
   const isRejectedSuggestion = !isAccepted && review.suggestedProposals.includes(proposal);
@@ -50,12 +52,15 @@ export function ProposalRow({ proposal, review }: ProposalRowProps): ReactNode {
         onPress={toggleAcceptance}
       >
         <View style={styles.labels}>
-          <AppText numberOfLines={2} color={isRejectedSuggestion ? 'textSecondary' : 'text'}>
+          <AppText
+            numberOfLines={lineCount}
+            color={isRejectedSuggestion ? 'textSecondary' : 'text'}
+          >
             {task.title}
           </AppText>
           <MetadataLine
             parts={[reason, { text: formatDuration(getDurationMin(proposal)) }]}
-            numberOfLines={2}
+            numberOfLines={lineCount}
           />
         </View>
         <Icon
