@@ -30,6 +30,11 @@ test('sync and a replaced edit', async ({ page }) => {
   await saveScreenshots(page, 'sync-off');
 });
 
+test('a replaced edit after Pro has lapsed', async ({ page }) => {
+  await openSyncScreen(page, { entitlement: 'lapsed' });
+  await saveScreenshots(page, 'sync-lapsed');
+});
+
 for (const [name, cloudState] of Object.entries(CLOUD_STATES)) {
   test(name, async ({ page }) => {
     await openSyncScreen(page, { scenario: 'empty', cloudState });

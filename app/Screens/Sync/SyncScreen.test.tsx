@@ -58,22 +58,37 @@ test('choosing a directory starts sync', async () => {
   expect(screen.getByText('Everything is saved to your sync folder.')).toBeOnTheScreen();
 });
 
+async function createConflict(app) {
+  const localTask = createTask({ title: 'Pack', notes: 'local notes', due: '2027-03-11' });
+  const updatedAt = parseInstant('2027-03-10T09:30');
+  const remoteTask = { ...localTask, notes: 'remote notes', due: undefined, updatedAt };
+  await act(async () => {
+    commitChanges(app.runtime, [{ type: 'task', record: localTask }], 'local');
+    mergeRecords(
+      app.runtime,
+      [{ type: 'task', record: remoteTask }],
+      [app.services.syncTransport.installationId],
+    );
+  });
+}
+
+test('a replaced edit can be restored after Pro has lapsed', async () => {
+  const app = await renderApp({ entitlement: 'lapsed' });
+  await createConflict(app);
+  for (const label of ['Browse', 'Settings', /^Sync,/, /^Pack, Edited here/])
+    await pressControl(label);
+
+  await pressControl('Restore my edit');
+
+  expect(app.readRecords('task')).toMatchObject([{ notes: 'local notes' }]);
+});
+
 describe('a conflict', () => {
   let app;
 
   beforeEach(async () => {
     app = await openSyncScreen();
-    const localTask = createTask({ title: 'Pack', notes: 'local notes', due: '2027-03-11' });
-    const updatedAt = parseInstant('2027-03-10T09:30');
-    const remoteTask = { ...localTask, notes: 'remote notes', due: undefined, updatedAt };
-    await act(async () => {
-      commitChanges(app.runtime, [{ type: 'task', record: localTask }], 'local');
-      mergeRecords(
-        app.runtime,
-        [{ type: 'task', record: remoteTask }],
-        [app.services.syncTransport.installationId],
-      );
-    });
+    await createConflict(app);
     await pressControl(/^Pack, Edited here/);
   });
 

@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 import { Button } from '@Components/Base/Button';
 import { ListGroup } from '@Components/Base/ListGroup';
 import { ListRow } from '@Components/Base/ListRow';
+import { SectionHeader } from '@Components/Base/SectionHeader';
 import { SwitchRow } from '@Components/Form/SwitchRow';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
+import { ConflictList } from '@Components/Sync/ConflictList';
+import { SPACING } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { describeSyncStatus } from '@Domain/Sync/describeSyncStatus';
 import { formatCount } from '@Domain/Text/formatCount';
 import { useSyncStatus } from '@Hooks/useSyncStatus';
 import { useDateFormatter } from '@Hooks/useTime';
 
-import { ConflictSection } from './Components/ConflictSection';
 import { StatusHeader } from './Components/StatusHeader';
 import { useSyncActions } from './hooks/useSyncActions';
-import { styles } from './styles';
 
 const LOCATION_TEXTS = {
   iCloud: {
@@ -76,8 +78,17 @@ export function SyncScreen(): ReactNode {
         <AppText variant="caption" color="textSecondary" style={styles.footnote}>
           {LOCATION_TEXTS[locationKind].footnote}
         </AppText>
-        <ConflictSection conflictCount={status.conflictCount} />
+        {status.conflictCount > 0 && (
+          <>
+            <SectionHeader title="Replaced edits" detail={String(status.conflictCount)} />
+            <ConflictList conflictCount={status.conflictCount} />
+          </>
+        )}
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { marginTop: SPACING.md, paddingHorizontal: SPACING.xs },
+});

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@Components/Feedback/EmptyState';
 import type { Drawing } from '@Components/Feedback/Illustration';
+import { SPACING } from '@Constants/theme';
 import type { SyncDescription } from '@Domain/Sync/describeSyncStatus';
-
-import { styles } from '../styles';
 
 /** A tablet and a phone that show the same list. */
 const DEVICES_DRAWING: Omit<Drawing, 'badgeIcon'> = {
@@ -19,7 +18,7 @@ const DEVICES_DRAWING: Omit<Drawing, 'badgeIcon'> = {
 
 export function StatusHeader({ description }: { description: SyncDescription }): ReactNode {
   return (
-    <View aria-live="polite" style={styles.statusHeader}>
+    <View aria-live="polite" style={styles.header}>
       <EmptyState
         drawing={{ ...DEVICES_DRAWING, badgeIcon: description.icon }}
         title={description.title}
@@ -28,3 +27,5 @@ export function StatusHeader({ description }: { description: SyncDescription }):
     </View>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginTop: -SPACING.md, marginBottom: SPACING.xs } });

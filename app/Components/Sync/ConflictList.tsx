@@ -1,10 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
-import { useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { IconBadge } from '@Components/Base/IconBadge';
 import { ListGroup } from '@Components/Base/ListGroup';
 import { ListRow } from '@Components/Base/ListRow';
-import { SectionHeader } from '@Components/Base/SectionHeader';
 import { useRuntime } from '@Contexts/RuntimeContext';
 import { useSheet } from '@Contexts/SheetContext';
 import { readConflicts } from '@Database/conflictQueries';
@@ -35,33 +33,29 @@ function ConflictRow({ conflict }: { conflict: SyncConflict }): ReactNode {
   );
 }
 
-export function ConflictSection({ conflictCount }: { conflictCount: number }): ReactNode {
+export function ConflictList({ conflictCount }: { conflictCount: number }): ReactNode {
   const { database } = useRuntime();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const conflicts = useMemo(
     () => readConflicts(database, Math.min(rowLimit, conflictCount)),
     [database, rowLimit, conflictCount],
   );
-  if (conflictCount === 0) return null;
   return (
-    <>
-      <SectionHeader title="Replaced edits" detail={String(conflictCount)} />
-      <ListGroup>
-        {conflicts.map((conflict) => (
-          <ConflictRow
-            key={`${conflict.type}:${conflict.record.id}:${conflict.record.updatedAt}`}
-            conflict={conflict}
-          />
-        ))}
-        {conflictCount > rowLimit && (
-          <ListRow
-            title="Show more"
-            titleColor="accentText"
-            trailing={null}
-            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
-          />
-        )}
-      </ListGroup>
-    </>
+    <ListGroup>
+      {conflicts.map((conflict) => (
+        <ConflictRow
+          key={`${conflict.type}:${conflict.record.id}:${conflict.record.updatedAt}`}
+          conflict={conflict}
+        />
+      ))}
+      {conflictCount > rowLimit && (
+        <ListRow
+          title="Show more"
+          titleColor="accentText"
+          trailing={null}
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+        />
+      )}
+    </ListGroup>
   );
 }

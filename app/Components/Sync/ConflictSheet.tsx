@@ -10,8 +10,8 @@ import { useRecords } from '@Hooks/useRecords';
 import { useDateFormatter } from '@Hooks/useTime';
 import type { SqlDatabase } from '@Services/SqlDatabase/SqlDatabase';
 
+import { useConflictResolver } from './useConflictResolver';
 import { VersionCard } from './VersionCard';
-import { useConflictResolver } from '../hooks/useConflictResolver';
 
 interface ConflictSheetProps {
   conflict: SyncConflict;

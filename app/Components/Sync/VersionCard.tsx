@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
-import type { ColorToken } from '@Constants/theme';
+import { SPACING, type ColorToken } from '@Constants/theme';
 import type { FieldDescription } from '@Domain/Sync/describeConflict';
 import type { Instant } from '@Domain/Time/instant';
 import { useDateFormatter } from '@Hooks/useTime';
-
-import { styles } from '../styles';
 
 interface VersionCardProps {
   heading: string;
@@ -21,8 +19,8 @@ interface VersionCardProps {
 export function VersionCard({ heading, tint, updatedAt, fields }: VersionCardProps): ReactNode {
   const { formatDateTime } = useDateFormatter();
   return (
-    <Card tint={tint} style={styles.versionCard}>
-      <View style={styles.versionHeader}>
+    <Card tint={tint} style={styles.card}>
+      <View style={styles.header}>
         <AppText role="heading" variant="captionStrong" color={tint}>
           {heading}
         </AppText>
@@ -41,3 +39,13 @@ export function VersionCard({ heading, tint, updatedAt, fields }: VersionCardPro
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});
