@@ -1,4 +1,4 @@
-import { openApp, pressControl, test } from '../previewTest';
+import { findControl, openApp, pressControl, test } from '../previewTest';
 import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
 
@@ -25,7 +25,8 @@ test('a focus session', async ({ page }) => {
   await pressControl(page, 'Stats');
   await saveScreenshots(page, 'focus-week');
   await pressControl(page, 'Month');
-  await pressControl(page, 'Previous month');
+  // On a tablet, the first match is in the sidebar.
+  await findControl(page, 'Previous month').last().click();
   await saveScreenshots(page, 'focus-month');
   await pressControl(page, 'Timer');
   await pressControl(page, 'Resume');

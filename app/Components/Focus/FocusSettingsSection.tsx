@@ -6,7 +6,7 @@ import { StepperRow } from '@Components/Form/StepperRow';
 import { getDefaultPlan, PLAN_FIELDS } from '@Domain/Focus/focusPlan';
 import { useSettings, useSettingsUpdater } from '@Hooks/useSettings';
 
-import { PLAN_LABELS } from './planLabels';
+import { PLAN_FIELD_LABELS } from './planFieldLabels';
 
 export function FocusSettingsSection(): ReactNode {
   const plan = getDefaultPlan(useSettings());
@@ -15,7 +15,7 @@ export function FocusSettingsSection(): ReactNode {
     <>
       <SectionHeader title="Focus" />
       <ListGroup>
-        {PLAN_LABELS.map(({ name, label, icon, unit }) => {
+        {PLAN_FIELD_LABELS.map(({ name, label, icon, unit }) => {
           const { settingName, ...limits } = PLAN_FIELDS[name];
           return (
             <StepperRow

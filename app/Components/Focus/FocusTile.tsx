@@ -11,6 +11,7 @@ export function FocusTile(): ReactNode {
   return (
     <FeatureTile
       {...CATEGORIES.focus}
+      requiresPro
       status={focusedMin === 0 ? 'Start a session' : `${focusedMin} min today`}
       onPress={() => navigation.navigate('Focus')}
     />

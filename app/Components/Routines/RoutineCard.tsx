@@ -9,6 +9,7 @@ import { Touchable } from '@Components/Base/Touchable';
 import { SPACING } from '@Constants/theme';
 import type { Routine } from '@Domain/Routines/routine';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useIsOpenInDetailPane } from '@Hooks/useListPane';
 
 export const ROUTINE_ICON_SIZE = 48;
@@ -34,11 +35,15 @@ export function RoutineCard({
 }: RoutineCardProps): ReactNode {
   const navigation = useAppNavigation();
   const isInDetailPane = useIsOpenInDetailPane(routine.id);
+  const isLargeText = useIsLargeText();
   return (
-    <Card tint={isInDetailPane ? 'accentText' : undefined} style={styles.card}>
+    <Card
+      tint={isInDetailPane ? 'accentText' : undefined}
+      style={[styles.card, !isLargeText && styles.inlineCard]}
+    >
       <Touchable
         aria-label={`${routine.title}, ${statusLabel}`}
-        style={styles.content}
+        style={[styles.content, !isLargeText && styles.inlineContent]}
         onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}
       >
         <View style={styles.leading}>{leading}</View>
@@ -47,21 +52,17 @@ export function RoutineCard({
           {subtitle}
         </View>
       </Touchable>
-      {children}
+      <View style={[styles.controls, isLargeText && styles.stackedControls]}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: SPACING.sm,
-    padding: 0,
-    paddingRight: SPACING.md,
-  },
+  card: { marginBottom: SPACING.sm, padding: 0, paddingRight: SPACING.md },
+  inlineCard: { flexDirection: 'row' },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  stackedControls: { alignSelf: 'flex-end', marginTop: -SPACING.sm, marginBottom: SPACING.sm },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: 11,
   },
+  inlineContent: { flex: 1 },
   leading: { width: ROUTINE_ICON_SIZE, alignItems: 'center' },
   labels: { flex: 1 },
 });

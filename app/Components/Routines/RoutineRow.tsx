@@ -38,6 +38,8 @@ function Pill({ text }: { text: string }): ReactNode {
 function RowControls({ summary }: RoutineRowProps): ReactNode {
   const { showSheet } = useSheet();
   const { routine, currentDay } = summary;
+  const openDaySheet = (): void =>
+    showSheet(<RoutineDaySheet routine={routine} day={currentDay} />);
   return useRoutineControls(summary).map(({ label, icon, isHighlighted, onPress }, index) => {
     const accessibilityLabel = `${label}: ${routine.title}`;
     return icon ? (
@@ -48,8 +50,10 @@ function RowControls({ summary }: RoutineRowProps): ReactNode {
         color={isHighlighted ? 'background' : 'text'}
         backgroundColor={isHighlighted ? 'routine' : 'surfaceRaised'}
         isRound
+        accessibilityActions={[{ name: 'editDay', label: 'Change or skip today' }]}
         onPress={onPress}
-        onLongPress={() => showSheet(<RoutineDaySheet routine={routine} day={currentDay} />)}
+        onLongPress={openDaySheet}
+        onAccessibilityAction={openDaySheet}
       />
     ) : (
       <Touchable

@@ -13,6 +13,7 @@ export function RoutinesTile(): ReactNode {
     <FeatureTile
       {...CATEGORIES.routine}
       label="Routines"
+      requiresPro
       status={summaries.length === 0 ? 'Build a habit' : describeTodayProgress(summaries)}
       onPress={() => navigation.navigate('Routines')}
     />

@@ -1,13 +1,11 @@
 import type { IconName } from '@Constants/icons';
 import { useServices } from '@Contexts/RuntimeContext';
-import {
-  getCheckInAmount,
-  startRoutineTimer,
-  stopRoutineTimer,
-} from '@Domain/Routines/logCommands';
+import { getCheckInAmount, startRoutineTimer } from '@Domain/Routines/logCommands';
 import type { RoutineSummary } from '@Domain/Routines/routineSummary';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
 import { useRoutineActions } from '@Hooks/useRoutineActions';
+
+import { useTimerStopper } from './useTimerStopper';
 
 interface RoutineControl {
   label: string;
@@ -18,9 +16,11 @@ interface RoutineControl {
 }
 
 /** Returns the one-tap controls that log the routine's current day, the main one first. */
-export function useRoutineControls({ routine, currentDay }: RoutineSummary): RoutineControl[] {
+export function useRoutineControls(summary: RoutineSummary): RoutineControl[] {
+  const { routine, currentDay } = summary;
   const { haptics } = useServices();
   const { executeRoutineCommand, addCheckIn, replaceDay } = useRoutineActions();
+  const stopTimer = useTimerStopper(summary);
   const title = quoteTitle(routine.title);
   const amount = getCheckInAmount(routine, currentDay);
   const isTargetReached = currentDay.value >= currentDay.target;
@@ -46,9 +46,7 @@ export function useRoutineControls({ routine, currentDay }: RoutineSummary): Rou
     return [{ label: `Add ${amount}`, icon: 'add', isHighlighted: isTargetReached, onPress }];
   }
   if (routine.timerStartedAt !== undefined) {
-    const onPress = (): unknown =>
-      executeRoutineCommand(routine.id, stopRoutineTimer, `Added the time to ${title}`);
-    return [{ label: 'Stop timer', icon: 'stop', isHighlighted: true, onPress }];
+    return [{ label: 'Stop timer', icon: 'stop', isHighlighted: true, onPress: stopTimer }];
   }
 
   const doneControl: RoutineControl = {

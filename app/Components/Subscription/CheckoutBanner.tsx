@@ -1,12 +1,11 @@
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { Banner } from '@Components/Feedback/Banner';
+import { FooterBanner } from '@Components/Feedback/FooterBanner';
 
 import { STORE_NAME } from './storeName';
 import type { CheckoutStatus } from './useCheckout';
 
-const BANNERS: Partial<Record<CheckoutStatus, ComponentProps<typeof Banner>>> = {
+const BANNERS: Partial<Record<CheckoutStatus, ComponentProps<typeof FooterBanner>>> = {
   pending: {
     icon: 'hourglass',
     title: 'Your purchase is pending',
@@ -46,8 +45,5 @@ const BANNERS: Partial<Record<CheckoutStatus, ComponentProps<typeof Banner>>> = 
 /** Explains a purchase or restore that did not unlock Pro. Renders nothing otherwise. */
 export function CheckoutBanner({ status }: { status: CheckoutStatus }): ReactNode {
   const banner = BANNERS[status];
-  useEffect(() => {
-    if (banner) AccessibilityInfo.announceForAccessibility(banner.title);
-  }, [banner]);
-  return banner && <Banner {...banner} />;
+  return banner && <FooterBanner {...banner} />;
 }

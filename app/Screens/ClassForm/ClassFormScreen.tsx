@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@Components/Base/Button';
 import { ListGroup } from '@Components/Base/ListGroup';
 import { FormField } from '@Components/Form/FormField';
+import { SaveFooter } from '@Components/Form/SaveFooter';
 import { TextField } from '@Components/Form/TextField';
 import { TimeRow } from '@Components/Form/TimeRow';
 import { WeekdayChips } from '@Components/Form/WeekdayChips';
@@ -26,7 +27,7 @@ export function ClassFormScreen({ route }: ScreenProps<'ClassForm'>): ReactNode 
       title={isEditing ? 'Edit class' : 'New class'}
       dismissButton="close"
       captureButton="none"
-      footer={<Button label="Save class" onPress={submitClass} />}
+      footer={<SaveFooter label="Save class" errors={errors} onPress={submitClass} />}
     >
       <ScreenScrollView>
         <TextField

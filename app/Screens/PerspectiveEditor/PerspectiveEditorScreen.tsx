@@ -35,7 +35,8 @@ export function PerspectiveEditorScreen({ route }: ScreenProps<'PerspectiveEdito
 
   return (
     <Screen
-      title="Perspective"
+      title={perspectiveId === undefined ? 'New perspective' : 'Edit perspective'}
+      captureButton="none"
       dismissButton="close"
       actions={
         perspectiveId !== undefined && (

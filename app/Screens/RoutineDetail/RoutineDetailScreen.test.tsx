@@ -42,6 +42,17 @@ test('the timer survives the app being killed', async () => {
   expect(screen.getByText('12 of 20 min')).toBeOnTheScreen();
 });
 
+test('a timer left running overnight can log only the target, on the day it started', async () => {
+  const { services, readRecords } = await openRoutine({ type: 'duration', target: 20 });
+  await pressControl('Start timer');
+  services.clock.setNow(parseInstant('2027-03-11T07:00'));
+
+  await pressControl('Stop timer');
+  await pressControl('Log 20 min');
+
+  expect(readRecords('routineLog')).toMatchObject([{ date: '2027-03-10', value: 20 }]);
+});
+
 test('raising the target leaves yesterday with its old one', async () => {
   await openRoutine({ type: 'quantity', target: 1 }, ['2027-03-09']);
   await pressControl('Edit routine');

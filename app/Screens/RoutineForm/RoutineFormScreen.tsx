@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@Components/Base/AppText';
-import { Button } from '@Components/Base/Button';
 import { CategoryGrid } from '@Components/Base/CategoryGrid';
 import { Banner } from '@Components/Feedback/Banner';
 import { FormField } from '@Components/Form/FormField';
+import { SaveFooter } from '@Components/Form/SaveFooter';
 import { TextField } from '@Components/Form/TextField';
 import { WeekdayChips } from '@Components/Form/WeekdayChips';
 import { Screen } from '@Components/Layout/Screen';
@@ -32,16 +31,7 @@ export function RoutineFormScreen({ route }: ScreenProps<'RoutineForm'>): ReactN
       title={isNew ? 'New routine' : 'Edit routine'}
       dismissButton="close"
       captureButton="none"
-      footer={
-        <>
-          {Object.values(errors).some(Boolean) && (
-            <AppText variant="caption" color="danger" isCentered>
-              Check the marked fields to save.
-            </AppText>
-          )}
-          <Button label="Save routine" onPress={submitForm} />
-        </>
-      }
+      footer={<SaveFooter label="Save routine" errors={errors} onPress={submitForm} />}
     >
       <ScreenScrollView>
         {isNew ? (

@@ -5,11 +5,11 @@ import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
 import { IconButton } from '@Components/Base/IconButton';
 import { RollingNumber } from '@Components/Charts/RollingNumber';
-import type { PlanLabel } from '@Components/Focus/planLabels';
+import type { PlanFieldLabel } from '@Components/Focus/planFieldLabels';
 import { COMPACT_FONT_SCALE, SPACING } from '@Constants/theme';
 import { clampPlanValue, PLAN_FIELDS } from '@Domain/Focus/focusPlan';
 
-interface PlanStepperProps extends PlanLabel {
+interface PlanStepperProps extends PlanFieldLabel {
   value: number;
   onChange: (value: number) => void;
 }
@@ -39,8 +39,14 @@ export function PlanStepper({
     <Card style={styles.card}>
       <View
         accessible
-        aria-label={`${label}: ${value} ${unit}`.trim()}
-        aria-live="polite"
+        // iOS maps only this role, and not `role="slider"`, to its adjustable trait.
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={`${value} ${unit}`.trim()}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          onChange(clampPlanValue(name, actionName === 'increment' ? value + step : value - step))
+        }
         style={styles.labels}
       >
         <AppText variant="caption" color="textSecondary">

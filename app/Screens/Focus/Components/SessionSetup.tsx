@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PLAN_LABELS } from '@Components/Focus/planLabels';
+import { PLAN_FIELD_LABELS } from '@Components/Focus/planFieldLabels';
 import { NotificationAccessBanner } from '@Components/Notifications/NotificationAccessBanner';
 import { SPACING } from '@Constants/theme';
 import { listPhases } from '@Domain/Focus/focusPhases';
@@ -39,12 +39,12 @@ export function SessionSetup({ setup, onChange }: SessionSetupProps): ReactNode 
         <NotificationAccessBanner />
         <FocusTaskCard taskId={setup.taskId} onChangeTask={(taskId) => onChange({ taskId })} />
         <View style={styles.steppers}>
-          {PLAN_LABELS.map((planLabel) => (
+          {PLAN_FIELD_LABELS.map((fieldLabel) => (
             <PlanStepper
-              key={planLabel.name}
-              {...planLabel}
-              value={setup[planLabel.name]}
-              onChange={(value) => onChange({ [planLabel.name]: value })}
+              key={fieldLabel.name}
+              {...fieldLabel}
+              value={setup[fieldLabel.name]}
+              onChange={(value) => onChange({ [fieldLabel.name]: value })}
             />
           ))}
         </View>

@@ -8,9 +8,10 @@ import { COMPACT_FONT_SCALE, SPACING, TYPOGRAPHY, type ColorToken } from '@Const
 import { getPhaseProgress, listPhases, type FocusPhase } from '@Domain/Focus/focusPhases';
 import type { FocusPlan } from '@Domain/Focus/focusSession';
 import { formatCountdown } from '@Domain/Time/formatDuration';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 const MAX_RING_SIZE = 292;
-const MIN_RING_SIZE = 176;
+const MIN_RING_SIZE = { defaultText: 176, largeText: 216 };
 
 interface TimerDialProps {
   plan: FocusPlan;
@@ -31,14 +32,15 @@ export function TimerDial({
   color,
 }: TimerDialProps): ReactNode {
   const [ringSize, setRingSize] = useState(MAX_RING_SIZE);
+  const minRingSize = useIsLargeText() ? MIN_RING_SIZE.largeText : MIN_RING_SIZE.defaultText;
   const scale = ringSize / MAX_RING_SIZE;
   const { fontSize, lineHeight } = TYPOGRAPHY.countdown;
   return (
     <View style={styles.dial}>
       <View
-        style={styles.ringArea}
+        style={[styles.ringArea, { minHeight: minRingSize }]}
         onLayout={({ nativeEvent: { layout } }) =>
-          setRingSize(Math.max(MIN_RING_SIZE, Math.min(layout.width, layout.height)))
+          setRingSize(Math.max(minRingSize, Math.min(layout.width, layout.height)))
         }
       >
         <View accessible role="timer" style={styles.ring}>
@@ -87,7 +89,6 @@ const styles = StyleSheet.create({
   dial: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
   ringArea: {
     flexGrow: 1,
-    minHeight: MIN_RING_SIZE,
     maxHeight: MAX_RING_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { Button } from '@Components/Base/Button';
 import { IconBadge } from '@Components/Base/IconBadge';
 import { ListGroup } from '@Components/Base/ListGroup';
 import { ListRow } from '@Components/Base/ListRow';
-import { Banner } from '@Components/Feedback/Banner';
+import { FooterBanner } from '@Components/Feedback/FooterBanner';
 import type { Drawing } from '@Components/Feedback/Illustration';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
@@ -69,7 +69,7 @@ export function SourceStep({ onRead }: { onRead: (content: ImportContent) => voi
         <>
           <FailureBanner failure={sources.failure} />
           {sources.isPermissionDenied && (
-            <Banner
+            <FooterBanner
               icon="lock-closed"
               title="Reminders access is off"
               message="Allow it, then try again."

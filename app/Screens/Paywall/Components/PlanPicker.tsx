@@ -9,6 +9,7 @@ import { RADII, SPACING } from '@Constants/theme';
 import { PLANS, type Plan } from '@Domain/Subscription/entitlement';
 import { calculateYearlySavingsPercent, type Offer } from '@Domain/Subscription/offer';
 import { createStyles } from '@Hooks/createStyles';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 interface PlanPickerProps {
   offers: Offer[];
@@ -18,6 +19,7 @@ interface PlanPickerProps {
 
 export function PlanPicker({ offers, selectedPlan, onSelect }: PlanPickerProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const savingsPercent = calculateYearlySavingsPercent(offers);
   return (
     <View role="radiogroup" aria-label="Plan" style={styles.cards}>
@@ -34,7 +36,11 @@ export function PlanPicker({ offers, selectedPlan, onSelect }: PlanPickerProps):
             aria-checked={isSelected}
             accessibilityHint={savings}
             tint={isSelected ? 'accentText' : undefined}
-            style={[styles.card, isSelected && styles.selectedCard]}
+            style={[
+              styles.card,
+              isLargeText && styles.fullWidthCard,
+              isSelected && styles.selectedCard,
+            ]}
             onPress={() => onSelect(plan)}
           >
             <View style={styles.line}>
@@ -77,14 +83,16 @@ export function PlanPickerSkeleton(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cards: { flexDirection: 'row', gap: SPACING.sm },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     minHeight: 96,
     padding: SPACING.md,
     borderWidth: 2,
     borderColor: colors.surface,
   },
+  fullWidthCard: { flexBasis: '100%' },
   selectedCard: { borderColor: colors.accentText },
   line: {
     flexDirection: 'row',

@@ -8,12 +8,10 @@ import {
   validatePerspectiveName,
 } from '@Domain/Perspectives/perspectiveCommands';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
-import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCommand } from '@Hooks/useCommand';
-import { useDiscardConfirmation } from '@Hooks/useDiscardConfirmation';
+import { useFormDraft } from '@Hooks/useFormDraft';
 import { useRecords } from '@Hooks/useRecords';
 import { useSingleSubmit } from '@Hooks/useSingleSubmit';
-import type { Command } from '@Store/runCommand';
 
 interface PerspectiveForm {
   name: string;
@@ -28,25 +26,15 @@ interface PerspectiveForm {
 
 /** `perspectiveId` is unset for a new perspective. */
 export function usePerspectiveForm(perspectiveId: string | undefined): PerspectiveForm {
-  const navigation = useAppNavigation();
   const executeCommand = useCommand();
   const perspectives = useRecords((records) => records.perspectives);
   const nameInputRef = useRef<TextInput>(null);
-  const [initialDraft] = useState(() => {
+  const { initialDraft, draft, updateDraft, closeIfCommitted } = useFormDraft(() => {
     const stored = perspectiveId === undefined ? undefined : perspectives.get(perspectiveId);
     return { id: perspectiveId, name: stored?.name ?? '', filter: stored?.filter ?? EMPTY_FILTER };
   });
-  const [draft, setDraft] = useState(initialDraft);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const markSaved = useDiscardConfirmation(JSON.stringify(draft) !== JSON.stringify(initialDraft));
   const nameError = validatePerspectiveName(draft, perspectives);
-
-  function commitAndClose(command: Command, undoMessage?: string): boolean {
-    if (!executeCommand(command, undoMessage)) return false;
-    markSaved();
-    navigation.goBack();
-    return true;
-  }
 
   const submitForm = useSingleSubmit(() => {
     setHasSubmitted(nameError !== undefined);
@@ -55,28 +43,28 @@ export function usePerspectiveForm(perspectiveId: string | undefined): Perspecti
       nameInputRef.current?.focus();
       return false;
     }
-    return commitAndClose((records, commandContext) =>
+    const commit = executeCommand((records, commandContext) =>
       savePerspective(draft, records.perspectives, commandContext),
     );
+    return closeIfCommitted(commit);
   });
 
-  const submitDeletion = useSingleSubmit(
-    () =>
-      perspectiveId !== undefined &&
-      commitAndClose(
-        (records, { now }) => deletePerspective(perspectiveId, records.perspectives, now),
-        `Deleted ${quoteTitle(initialDraft.name)}`,
-      ),
-  );
+  const submitDeletion = useSingleSubmit(() => {
+    if (perspectiveId === undefined) return false;
+    const commit = executeCommand(
+      (records, { now }) => deletePerspective(perspectiveId, records.perspectives, now),
+      `Deleted ${quoteTitle(initialDraft.name)}`,
+    );
+    return closeIfCommitted(commit);
+  });
 
   return {
     name: draft.name,
     nameError: hasSubmitted ? nameError : undefined,
     nameInputRef,
     filter: draft.filter,
-    setName: (name) => setDraft((current) => ({ ...current, name })),
-    updateFilter: (patch) =>
-      setDraft((current) => ({ ...current, filter: { ...current.filter, ...patch } })),
+    setName: (name) => updateDraft({ name }),
+    updateFilter: (patch) => updateDraft({ filter: { ...draft.filter, ...patch } }),
     submitForm,
     submitDeletion,
   };

@@ -15,9 +15,11 @@ import { useSheet } from '@Contexts/SheetContext';
 import { describeRoutineDay } from '@Domain/Routines/describeRoutine';
 import { hasTarget } from '@Domain/Routines/routine';
 import type { RoutineSummary } from '@Domain/Routines/routineSummary';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 export function CurrentDayCard({ summary }: { summary: RoutineSummary }): ReactNode {
   const { showSheet } = useSheet();
+  const isLargeText = useIsLargeText();
   const [mainControl] = useRoutineControls(summary);
   const { routine, currentDay, streak } = summary;
   const isMainControlEncouraged =
@@ -34,7 +36,11 @@ export function CurrentDayCard({ summary }: { summary: RoutineSummary }): ReactN
             {describeRoutineDay(routine, currentDay)}
           </AppText>
         </View>
-        <View accessible aria-label={`${streak}-day streak`} style={styles.centered}>
+        <View
+          accessible
+          aria-label={`${streak}-day streak`}
+          style={[styles.centered, isLargeText && styles.fullWidthStreak]}
+        >
           <View style={styles.streak}>
             <Icon name="flame" color={streak > 0 ? 'focus' : 'textSecondary'} />
             <RollingNumber value={streak} />
@@ -74,10 +80,11 @@ export function CurrentDayCard({ summary }: { summary: RoutineSummary }): ReactN
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   labels: { flex: 1 },
   centered: { alignItems: 'center' },
   streak: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  fullWidthStreak: { width: '100%', flexDirection: 'row', gap: SPACING.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, minWidth: 136 },
 });

@@ -8,9 +8,8 @@ import {
   type RoutineFormErrors,
   type RoutineFormValues,
 } from '@Domain/Routines/routineForm';
-import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCommand } from '@Hooks/useCommand';
-import { useDiscardConfirmation } from '@Hooks/useDiscardConfirmation';
+import { useFormDraft } from '@Hooks/useFormDraft';
 import { useRecords } from '@Hooks/useRecords';
 import { useRoutineActions } from '@Hooks/useRoutineActions';
 import { useSingleSubmit } from '@Hooks/useSingleSubmit';
@@ -26,17 +25,16 @@ export interface RoutineForm {
 
 /** If another device deletes the routine during the edit, saving creates a new one. */
 export function useRoutineForm(routineId: string | undefined): RoutineForm {
-  const navigation = useAppNavigation();
   const executeCommand = useCommand();
   const { executeRoutineCommand } = useRoutineActions();
   const storedRoutine = useRecords(({ routines }) =>
     routineId === undefined ? undefined : routines.get(routineId),
   );
-  const [initialValues] = useState(() => createFormValues(storedRoutine));
-  const [values, setValues] = useState(initialValues);
+  const { draft, updateDraft, closeIfCommitted } = useFormDraft(() =>
+    createFormValues(storedRoutine),
+  );
   const [showsErrors, setShowsErrors] = useState(false);
-  const markSaved = useDiscardConfirmation(values !== initialValues);
-  const { fields, errors } = parseRoutineForm(values);
+  const { fields, errors } = parseRoutineForm(draft);
 
   function saveFields(validFields: RoutineFields): Commit | undefined {
     return storedRoutine
@@ -48,16 +46,13 @@ export function useRoutineForm(routineId: string | undefined): RoutineForm {
 
   const submitForm = useSingleSubmit(() => {
     setShowsErrors(true);
-    if (!fields || !saveFields(fields)) return false;
-    markSaved();
-    navigation.goBack();
-    return true;
+    return fields !== undefined && closeIfCommitted(saveFields(fields));
   });
 
   return {
-    values,
+    values: draft,
     errors: showsErrors ? errors : {},
-    updateValues: (patch) => setValues((currentValues) => ({ ...currentValues, ...patch })),
+    updateValues: updateDraft,
     submitForm,
   };
 }
