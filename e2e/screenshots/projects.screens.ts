@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openApp, pressControl, test, typeText } from '../previewTest';
+import { findControl, openApp, pressControl, test, typeText } from '../previewTest';
 import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
 
@@ -29,7 +29,7 @@ test('project screens', async ({ page }) => {
   await typeText(page, 'New action', 'Clear the gutters saturday @home');
   await saveScreenshots(page, 'project-inline-add');
   await pressControl(page, 'Add action');
-  await pressControl(page, 'Reorder');
+  await findControl(page, 'Reorder').last().click();
   await pressAndSave(page, /^Buy paint samples/, 'project-reorder');
   await leaveScreen(page);
   await leaveScreen(page);

@@ -1,5 +1,6 @@
-import { openApp, pressControl, test, typeText } from '../previewTest';
+import { leaveScreen } from './leaveScreen';
 import { saveScreenshots } from './saveScreenshots';
+import { openApp, pressControl, test, typeText } from '../previewTest';
 
 test('today and task detail', async ({ page }) => {
   await openApp(page);
@@ -41,4 +42,22 @@ test('empty app without calendar access', async ({ page }) => {
   await saveScreenshots(page, 'today-other-day');
   await pressControl(page, 'Inbox');
   await saveScreenshots(page, 'inbox-empty');
+});
+
+test('one task with a long title, until it is done', async ({ page }) => {
+  const title =
+    'Sign the permission slip for the residential trip to the outdoor center, and pack the lunch, the boots and the spare inhaler';
+  await openApp(page, { scenario: 'empty', eventFixture: 'none', entitlement: 'lapsed' });
+  await pressControl(page, 'Capture');
+  await typeText(page, 'New task', `${title} today @school-office`);
+  await saveScreenshots(page, 'long-text-capture');
+  await pressControl(page, 'Add to Inbox');
+  await pressControl(page, /^Sign the permission/);
+  await saveScreenshots(page, 'long-text-task');
+  await pressControl(page, 'Complete task');
+  await saveScreenshots(page, 'task-done');
+  await leaveScreen(page, 'Today');
+  await saveScreenshots(page, 'today-done');
+  await pressControl(page, 'Browse');
+  await saveScreenshots(page, 'browse-free');
 });

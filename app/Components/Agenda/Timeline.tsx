@@ -25,12 +25,23 @@ interface TimelineProps {
   TaskAccessory?: TaskRowOptions['Accessory'];
 }
 
+/** A task's card shows no start time and needs the full width, as does any card with large text. */
+function splitSharedRow(row: TimelineRow, isLargeText: boolean): TimelineRow[] {
+  if (row.kind !== 'items') return [row];
+  const shouldSplit = isLargeText || row.items.some((item) => item.kind === 'task');
+  return shouldSplit
+    ? row.items.map((item) => ({ ...row, key: item.key, start: item.start, items: [item] }))
+    : [row];
+}
+
 /** A day's all-day events and timed items, with the current time if the day is today. */
 export function Timeline({ agenda, FreeInterval, TaskAccessory }: TimelineProps): ReactNode {
   const styles = useStyles();
   const { formatTime } = useDateFormatter();
   const isLargeText = useIsLargeText();
-  const rows = buildTimelineRows(agenda, useCurrentMinute(), useSettings());
+  const rows = buildTimelineRows(agenda, useCurrentMinute(), useSettings())
+    .flatMap((row) => splitSharedRow(row, isLargeText))
+    .sort((first, second) => first.start - second.start);
 
   function renderItem(item: AgendaItem, isNarrow: boolean): ReactNode {
     if (item.kind === 'event') return <EventCard event={item.event} isNarrow={isNarrow} />;
@@ -68,9 +79,9 @@ export function Timeline({ agenda, FreeInterval, TaskAccessory }: TimelineProps)
             key={row.key}
             label={formatTime(Math.max(row.start, agenda.dayInterval.start))}
           >
-            <View style={isLargeText ? styles.timeline : styles.columns}>
+            <View style={styles.columns}>
               {row.items.map((item) => (
-                <View key={item.key} style={!isLargeText && styles.column}>
+                <View key={item.key} style={styles.column}>
                   {renderItem(item, isLargeText || row.items.length > 1)}
                 </View>
               ))}

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { ListGroup } from '@Components/Base/ListGroup';
-import { ListRow } from '@Components/Base/ListRow';
 import { DurationChips } from '@Components/Form/DurationChips';
 import { FormField } from '@Components/Form/FormField';
 import { ContextChips } from '@Components/Pickers/ContextChips';
-import { ProjectSheet } from '@Components/Pickers/ProjectSheet';
-import { useSheet } from '@Contexts/SheetContext';
+import { ProjectField } from '@Components/Projects/ProjectField';
 import type { NextActionAnswers } from '@Domain/Clarify/clarifyCommands';
-import { useRecords } from '@Hooks/useRecords';
 
 interface NextActionFieldsProps {
   answers: NextActionAnswers;
@@ -16,24 +13,11 @@ interface NextActionFieldsProps {
 }
 
 export function NextActionFields({ answers, onChange }: NextActionFieldsProps): ReactNode {
-  const { showSheet } = useSheet();
-  const projects = useRecords((records) => records.projects);
-  const project = answers.projectId === undefined ? undefined : projects.get(answers.projectId);
-
   function toggleEstimate(estimateMin: number): void {
     onChange({
       ...answers,
       estimateMin: estimateMin === answers.estimateMin ? undefined : estimateMin,
     });
-  }
-
-  function pickProject(): void {
-    showSheet(
-      <ProjectSheet
-        selectedProjectId={project?.id}
-        onSelect={(projectId) => onChange({ ...answers, projectId })}
-      />,
-    );
   }
 
   return (
@@ -47,16 +31,12 @@ export function NextActionFields({ answers, onChange }: NextActionFieldsProps): 
       <FormField label="How long will it take?">
         <DurationChips selectedMin={answers.estimateMin} onSelect={toggleEstimate} />
       </FormField>
-      {projects.size > 0 && (
-        <ListGroup>
-          <ListRow
-            title="Project"
-            icon="folder-outline"
-            value={project?.title ?? 'None'}
-            onPress={pickProject}
-          />
-        </ListGroup>
-      )}
+      <ListGroup>
+        <ProjectField
+          projectId={answers.projectId}
+          onChange={(projectId) => onChange({ ...answers, projectId })}
+        />
+      </ListGroup>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { ListRow } from '@Components/Base/ListRow';
 import { Banner } from '@Components/Feedback/Banner';
 import { SheetHeader } from '@Components/Overlays/SheetHeader';
 import { DateSheet } from '@Components/Pickers/DateSheet';
+import { DueDateSheet } from '@Components/Selection/DueDateSheet';
 import {
   formatTasks,
   toBulkCommand,
@@ -33,6 +34,7 @@ export function DeferSheet({ tasks, onSaved }: BulkSheetProps): ReactNode {
   const presetDates = getDatePresets(today);
   const executeBulkCommand = useBulkCommand(onSaved);
   const tasksLabel = formatTasks(tasks);
+  const dueTasks = tasks.filter((task) => task.due);
 
   function applyCommand(command: TaskCommand, undoMessage: string): void {
     closeSheet();
@@ -55,6 +57,11 @@ export function DeferSheet({ tasks, onSaved }: BulkSheetProps): ReactNode {
     );
   }
 
+  function showDueDatePicker(): void {
+    closeSheet();
+    showSheet(<DueDateSheet tasks={dueTasks} onSaved={onSaved} />);
+  }
+
   function showDatePicker(): void {
     const selectedDate = tasks.length === 1 ? tasks[0]?.deferUntil : undefined;
     showSheet(<DateSheet title="Defer until" selectedDate={selectedDate} onSelect={deferToDate} />);
@@ -63,11 +70,12 @@ export function DeferSheet({ tasks, onSaved }: BulkSheetProps): ReactNode {
   return (
     <>
       <SheetHeader title="Defer" subtitle={tasksLabel} />
-      {tasks.some((task) => task.due) && (
+      {dueTasks.length > 0 && (
         <Banner
           icon="alert-circle"
           title="Due dates don’t move"
           message="A task that is due still shows on Today."
+          action={{ label: 'Change due date', onPress: showDueDatePicker }}
         />
       )}
       <ListGroup>

@@ -22,12 +22,19 @@ const PRESETS = [
 
 interface DateSheetProps {
   title: string;
+  subtitle?: string;
   selectedDate?: LocalDate;
   onSelect: (date: LocalDate) => void;
   onClear?: () => void;
 }
 
-export function DateSheet({ title, selectedDate, onSelect, onClear }: DateSheetProps): ReactNode {
+export function DateSheet({
+  title,
+  subtitle,
+  selectedDate,
+  onSelect,
+  onClear,
+}: DateSheetProps): ReactNode {
   const { closeSheet } = useSheet();
   const today = useToday();
   const [monthDate, setMonthDate] = useState(selectedDate ?? today);
@@ -45,7 +52,7 @@ export function DateSheet({ title, selectedDate, onSelect, onClear }: DateSheetP
 
   return (
     <>
-      <SheetHeader title={title} />
+      <SheetHeader title={title} subtitle={subtitle} />
       <ChipRow isScrollable>
         {PRESETS.map(({ name, label }) => (
           <Chip

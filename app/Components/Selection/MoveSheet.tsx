@@ -4,11 +4,11 @@ import { OptionSheet } from '@Components/Pickers/OptionSheet';
 import { ProjectSheet } from '@Components/Pickers/ProjectSheet';
 import { CATEGORIES } from '@Constants/categories';
 import { STATUS_LIST_TITLES } from '@Constants/taskLists';
+import { useRuntime } from '@Contexts/RuntimeContext';
 import { useSheet } from '@Contexts/SheetContext';
 import { OPEN_TASK_STATUSES, type OpenTaskStatus } from '@Domain/Tasks/task';
 import { moveTasksToProject, setTaskStatus, updateTask } from '@Domain/Tasks/taskCommands';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
-import { useRecords } from '@Hooks/useRecords';
 
 import { formatTasks, toBulkCommand, useBulkCommand, type BulkSheetProps } from './useBulkCommand';
 
@@ -26,7 +26,7 @@ const NO_SELECTED_PROJECT_ID = '';
 
 export function MoveSheet({ tasks, onSaved }: BulkSheetProps): ReactNode {
   const { showSheet } = useSheet();
-  const projects = useRecords((records) => records.projects);
+  const { recordStore } = useRuntime();
   const executeBulkCommand = useBulkCommand(onSaved);
   const tasksLabel = formatTasks(tasks);
 
@@ -39,6 +39,8 @@ export function MoveSheet({ tasks, onSaved }: BulkSheetProps): ReactNode {
   }
 
   function moveToProject(projectId: string): void {
+    // The picker can create the project after this sheet has closed.
+    const { projects } = recordStore.getState();
     executeBulkCommand(
       tasks,
       (currentTasks, _now, records) => moveTasksToProject(currentTasks, projectId, records),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
+import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@Components/Base/Icon';
 import { Touchable } from '@Components/Base/Touchable';
@@ -38,14 +38,16 @@ export function Checkbox({
           { width: size, height: size, borderColor: isChecked ? colors.accent : colors[color] },
         ]}
       >
-        {isChecked && (
-          <Animated.View
-            entering={ZoomIn.duration(140)}
-            style={[styles.fill, { backgroundColor: colors.accent }]}
-          >
-            <Icon name="checkmark-sharp" size={size - 8} color="onAccent" />
-          </Animated.View>
-        )}
+        <LayoutAnimationConfig skipEntering>
+          {isChecked && (
+            <Animated.View
+              entering={ZoomIn.duration(140)}
+              style={[styles.fill, { backgroundColor: colors.accent }]}
+            >
+              <Icon name="checkmark-sharp" size={size - 8} color="onAccent" />
+            </Animated.View>
+          )}
+        </LayoutAnimationConfig>
       </View>
     </Touchable>
   );

@@ -14,10 +14,12 @@ import { isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { hasTimeSlot } from '@Domain/Tasks/timeSlot';
 import { createStyles } from '@Hooks/createStyles';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useIsOpenInDetailPane } from '@Hooks/useListPane';
 import { useTaskActions } from '@Hooks/useTaskActions';
 
 import { Checkbox } from './Checkbox';
+import { RowChips } from './RowChips';
 import { hasCheckbox, StatusIcon } from './StatusIcon';
 import { SwipeableRow } from './SwipeableRow';
 import { TaskSummary } from './TaskSummary';
@@ -60,6 +62,8 @@ export const TaskRow = memo(function TaskRow({
   const [isSwiping, setIsSwiping] = useState(false);
   const isInDetailPane = useIsOpenInDetailPane(task.id);
   const isHighlighted = isSelecting ? isSelected : isInDetailPane;
+  const isLargeText = useIsLargeText();
+  const accessory = Accessory && !isSelecting && <Accessory task={task} />;
   const isOpen = isTaskOpen(task);
   const isActionable = isTaskActionable(task);
 
@@ -103,6 +107,8 @@ export const TaskRow = memo(function TaskRow({
     if (!hasCheckbox(task)) return <StatusIcon task={task} />;
     return (
       <Checkbox
+        // A recycled row must not animate the check of its new task.
+        key={task.id}
         label={`${isOpen ? 'Complete' : 'Reopen'} ${task.title}`}
         isChecked={isCompleting || !isOpen}
         color={hasTimeSlot(task) ? 'accentText' : 'textSecondary'}
@@ -129,8 +135,9 @@ export const TaskRow = memo(function TaskRow({
             isDimmed={!isOpen || isCompleting}
             {...getSummaryProps()}
           />
-          {Accessory && !isSelecting && <Accessory task={task} />}
+          {!isLargeText && accessory}
         </View>
+        {isLargeText && accessory && <RowChips>{accessory}</RowChips>}
         {Footer && !isSelecting && <Footer task={task} />}
       </SwipeableRow>
     </Animated.View>

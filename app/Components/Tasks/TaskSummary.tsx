@@ -7,6 +7,7 @@ import { Touchable, type TouchableProps } from '@Components/Base/Touchable';
 import { SPACING } from '@Constants/theme';
 import type { MetadataField } from '@Domain/Tasks/describeTask';
 import type { Task } from '@Domain/Tasks/task';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 
 import { MetadataLine } from './MetadataLine';
 import { useTaskMetadata } from './useTaskMetadata';
@@ -24,6 +25,7 @@ export function TaskSummary({
   isDimmed,
   ...touchableProps
 }: TaskSummaryProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const metadata = useTaskMetadata(task, hiddenFields);
   const details = [...metadata.map((part) => part.text), ...(task.flagged ? ['Flagged'] : [])];
   return (
@@ -33,10 +35,10 @@ export function TaskSummary({
       {...touchableProps}
     >
       <View style={styles.labels}>
-        <AppText numberOfLines={2} color={isDimmed ? 'textSecondary' : 'text'}>
+        <AppText numberOfLines={isLargeText ? 4 : 2} color={isDimmed ? 'textSecondary' : 'text'}>
           {task.title}
         </AppText>
-        <MetadataLine parts={metadata} />
+        <MetadataLine parts={metadata} numberOfLines={isLargeText ? 2 : 1} />
       </View>
       {task.flagged && <Icon name="flag" size={18} color="warning" />}
     </Touchable>

@@ -5,6 +5,7 @@ import { MAX_TITLE_LENGTH } from '@Constants/limits';
 import type { Task } from '@Domain/Tasks/task';
 import { updateTask } from '@Domain/Tasks/taskCommands';
 import { normalizeTaskText } from '@Domain/Tasks/taskText';
+import { collapseWhitespace } from '@Domain/Text/collapseWhitespace';
 import { useAutosavedText } from '@Hooks/useAutosavedText';
 import { useTaskActions } from '@Hooks/useTaskActions';
 
@@ -13,8 +14,8 @@ export function TaskTitleInput({ task }: { task: Task }): ReactNode {
   const { executeTaskCommand } = useTaskActions();
 
   function saveTitle(text: string, isEditingFinished: boolean): boolean {
-    const title = text.replace(/\s+/g, ' ');
-    if (title.trim() === '') return true;
+    const title = collapseWhitespace(text);
+    if (title === '') return true;
     // The excess moves to the notes, which must happen only once.
     if (title.length > MAX_TITLE_LENGTH && !isEditingFinished) return false;
     const commit = executeTaskCommand(task.id, (current) =>

@@ -4,6 +4,7 @@ import { Button } from '@Components/Base/Button';
 import { TimeSlotFields } from '@Components/Form/TimeSlotFields';
 import { SheetHeader } from '@Components/Overlays/SheetHeader';
 import { useSheet } from '@Contexts/SheetContext';
+import { getEarliestSlotDate } from '@Domain/Tasks/earliestSlotDate';
 import type { Task, TaskPatch } from '@Domain/Tasks/task';
 import {
   CLEAR_TIME_SLOT_PATCH,
@@ -14,7 +15,7 @@ import {
 import type { LocalDate } from '@Domain/Time/localDate';
 import { useSettings } from '@Hooks/useSettings';
 import { useTaskActions } from '@Hooks/useTaskActions';
-import { useDateFormatter, useToday } from '@Hooks/useTime';
+import { useCurrentMinute, useDateFormatter } from '@Hooks/useTime';
 
 interface TimeSlotSheetProps {
   task: Task;
@@ -28,9 +29,9 @@ export function TimeSlotSheet({ task, initialDate }: TimeSlotSheetProps): ReactN
   const { updateTask } = useTaskActions();
   const { defaultEstimateMin } = useSettings();
   const { formatDateTime } = useDateFormatter();
-  const today = useToday();
+  const now = useCurrentMinute();
   const [timeSlot, setTimeSlot] = useState(() =>
-    getInitialTimeSlot(task, today, defaultEstimateMin, initialDate),
+    getInitialTimeSlot(task, getEarliestSlotDate(task, now), defaultEstimateMin, initialDate),
   );
 
   function savePatch(patch: TaskPatch, undoMessage: string): void {

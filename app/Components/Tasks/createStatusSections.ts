@@ -1,3 +1,4 @@
+import type { LabeledAction } from '@Components/Base/TextButton';
 import { CATEGORIES } from '@Constants/categories';
 import type { OpenTaskStatus, Task } from '@Domain/Tasks/task';
 
@@ -8,8 +9,9 @@ export function createCountedSection(
   title: string,
   tasks: readonly Task[],
   rowOptions?: TaskRowOptions,
+  action?: LabeledAction,
 ): TaskSection {
-  return { key: title, header: { title, detail: String(tasks.length) }, tasks, rowOptions };
+  return { key: title, header: { title, detail: String(tasks.length), action }, tasks, rowOptions };
 }
 
 /** Returns one section for each of `statuses`. Tasks keep their order. */

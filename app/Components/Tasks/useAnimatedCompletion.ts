@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent, ViewStyle } from 'react-native';
-import { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useServices } from '@Contexts/RuntimeContext';
 import type { Task } from '@Domain/Tasks/task';
@@ -42,8 +48,13 @@ export function useAnimatedCompletion(task: Task): AnimatedCompletion {
     haptics.playImpact();
     setCompletingTaskId(task.id);
     visibleFraction.set(1);
+    // With reduced motion, the check still shows for the delay, and the row then hides at once.
     visibleFraction.set(
-      withDelay(CHECK_DURATION_MS, withTiming(0, { duration: COLLAPSE_DURATION_MS })),
+      withDelay(
+        CHECK_DURATION_MS,
+        withTiming(0, { duration: COLLAPSE_DURATION_MS, reduceMotion: ReduceMotion.System }),
+        ReduceMotion.Never,
+      ),
     );
     setTimeout(() => {
       completeTask(task);

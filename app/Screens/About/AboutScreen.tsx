@@ -13,7 +13,7 @@ import { useServices } from '@Contexts/RuntimeContext';
 export function AboutScreen(): ReactNode {
   const { system } = useServices();
   return (
-    <Screen title="About">
+    <Screen title="About" captureButton="header">
       <ScreenScrollView>
         <View style={styles.identity}>
           <AppLogo />

@@ -99,3 +99,24 @@ test('closes when the task is deleted elsewhere', async () => {
 
   expect(screen.getByText('Wednesday 10 March')).toBeOnTheScreen();
 });
+
+test('a project created in the picker receives the task', async () => {
+  await openTask();
+  await pressControl('Project, None');
+  await pressControl('New project');
+  await typeText('Name', 'Tax return');
+
+  await pressControl('Create project');
+
+  expect(screen.getByLabelText('Project, Tax return')).toBeOnTheScreen();
+});
+
+test('the Defer sheet can change the due date instead', async () => {
+  const { readTask } = await openTask({ due: '2027-03-10' });
+  await pressControl('Defer');
+  await pressControl('Change due date');
+
+  await pressControl('Tomorrow');
+
+  expect(readTask().due).toBe('2027-03-11');
+});

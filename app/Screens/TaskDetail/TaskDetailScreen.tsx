@@ -27,6 +27,7 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>): ReactNod
   return (
     <Screen
       title={CATEGORIES.task.label}
+      captureButton="header"
       actions={
         <IconButton
           icon={task.flagged ? 'flag' : 'flag-outline'}

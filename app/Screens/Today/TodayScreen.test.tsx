@@ -35,6 +35,12 @@ test('a task that overlaps an event opens its detail', async () => {
   expect(screen.getByLabelText('Title')).toHaveTextContent('Report');
 });
 
+test('a task that starts during an event shows its own start time', async () => {
+  await renderWithTask(createInterval('11:00', '11:15'), { eventFixture: 'morning' });
+
+  expect(screen.getByText('11:00')).toBeOnTheScreen();
+});
+
 test('shows the free time between an event and a task', async () => {
   await renderWithTask(createInterval('13:45', '14:00'), { eventFixture: 'morning' });
 
@@ -88,4 +94,69 @@ test('moves to the new day at midnight', async () => {
   await advanceTime(60_000);
 
   expect(screen.getByText('Thursday 11 March')).toBeOnTheScreen();
+});
+
+test('a day whose tasks are all completed shows their count', async () => {
+  await renderWithTask({ due: '2027-03-10' });
+
+  await pressControl('Complete Report');
+
+  expect(screen.getByText('1 task done')).toBeOnTheScreen();
+});
+
+test('“Unschedule all” clears every unfinished block', async () => {
+  const task = ['2027-03-08', '2027-03-09'].map((date) =>
+    createTask({ status: 'next', ...createInterval('13:00', '14:00', date) }),
+  );
+  const { readRecords } = await renderApp({ records: { task } });
+
+  await pressControl('Unschedule all');
+
+  expect(readRecords('task').map(({ start }) => start)).toEqual([undefined, undefined]);
+});
+
+test('moving overdue tasks leaves today’s due date unchanged', async () => {
+  const task = ['2027-03-08', '2027-03-09', '2027-03-10'].map((due) =>
+    createTask({ status: 'next', due }),
+  );
+  const { readRecords } = await renderApp({ records: { task } });
+
+  await pressControl('Move 2 overdue');
+  await pressControl('Tomorrow');
+
+  expect(
+    readRecords('task')
+      .map(({ due }) => due)
+      .sort(),
+  ).toEqual(['2027-03-10', '2027-03-11', '2027-03-11']);
+});
+
+describe('while another tab completes a task', () => {
+  async function completeInNextActions() {
+    await renderWithTask({ due: '2027-03-10' });
+    await pressControl('Next');
+    await pressControl('Complete Report');
+  }
+
+  test('Today does not render', async () => {
+    await completeInNextActions();
+
+    expect(screen.getByText('Due and flagged', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('Today is current on return', async () => {
+    await completeInNextActions();
+
+    await pressControl('Today');
+
+    expect(screen.queryByText('Due and flagged')).toBeNull();
+  });
+});
+
+test('the review day offers the weekly review', async () => {
+  await renderWithTask({}, { now: '2027-03-12T09:00' });
+
+  await pressControl('Start');
+
+  expect(screen.getByLabelText('Start review')).toBeOnTheScreen();
 });

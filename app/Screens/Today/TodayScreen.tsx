@@ -8,24 +8,23 @@ import { IconButton } from '@Components/Base/IconButton';
 import { CalendarAccessBanner } from '@Components/Calendar/CalendarAccessBanner';
 import { DayStrip } from '@Components/Calendar/DayStrip';
 import { CorruptRowBanner } from '@Components/Feedback/CorruptRowBanner';
-import { CALENDAR_DRAWING } from '@Components/Feedback/drawings';
-import { EmptyState } from '@Components/Feedback/EmptyState';
 import { FocusButton } from '@Components/Focus/FocusButton';
 import { Screen } from '@Components/Layout/Screen';
 import { NotificationAccessBanner } from '@Components/Notifications/NotificationAccessBanner';
 import { FreeIntervalRow } from '@Components/Planning/FreeIntervalRow';
 import { PlanningOverview } from '@Components/Planning/PlanningOverview';
+import { ReviewDueBanner } from '@Components/Review/ReviewDueBanner';
 import { TodayRoutinesSection } from '@Components/Routines/TodayRoutinesSection';
 import { SearchButton } from '@Components/Search/SearchButton';
 import { TrialEndingBanner } from '@Components/Subscription/TrialEndingBanner';
 import { TaskList } from '@Components/Tasks/TaskList';
-import { listItemKinds } from '@Domain/Agenda/dayAgenda';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useSizeClass } from '@Hooks/useSizeClass';
 import { useDateFormatter, useToday } from '@Hooks/useTime';
 import type { TabParamList } from '@Types/navigation';
 
+import { DayEmptyState } from './Components/DayEmptyState';
 import { NextStepCard } from './Components/NextStepCard';
 import { useDayOverview } from './hooks/useDayOverview';
 import { styles } from './styles';
@@ -38,11 +37,19 @@ export function TodayScreen({
   const today = useToday();
   const hasSidebarCalendar = useSizeClass() === 'expanded';
   const date = route.params?.date ?? today;
-  const { weekAgendas, agenda, calendarStatus, sections, shouldSuggestNextStep } =
-    useDayOverview(date);
+  const {
+    weekAgendas,
+    agenda,
+    calendarStatus,
+    sections,
+    shouldSuggestNextStep,
+    isDayEmpty,
+    hasTimeline,
+  } = useDayOverview(date);
   const { formatRelativeDate, formatLongDate } = useDateFormatter();
-  const isEmptyOtherDay =
-    date !== today && calendarStatus !== 'loading' && listItemKinds(agenda).length === 0;
+  const scheduledTasks = agenda.timedItems.flatMap((item) =>
+    item.kind === 'task' ? item.task : [],
+  );
 
   // Without a date parameter, the screen follows the current day past midnight.
   function selectDate(selectedDate: LocalDate): void {
@@ -78,7 +85,7 @@ export function TodayScreen({
       )}
       <TaskList
         sections={sections}
-        headerTasks={agenda.timedItems.flatMap((item) => (item.kind === 'task' ? item.task : []))}
+        headerTasks={scheduledTasks}
         header={
           <View style={styles.overview}>
             <CorruptRowBanner />
@@ -86,22 +93,21 @@ export function TodayScreen({
             <NotificationAccessBanner isDismissible />
             <TrialEndingBanner />
             <PlanningOverview agenda={agenda} calendarStatus={calendarStatus} />
+            {date === today && <ReviewDueBanner />}
             {shouldSuggestNextStep && <NextStepCard />}
-            <Timeline
-              agenda={agenda}
-              FreeInterval={FreeIntervalRow}
-              TaskAccessory={date === today ? FocusButton : undefined}
-            />
+            {hasTimeline && (
+              <Timeline
+                agenda={agenda}
+                FreeInterval={FreeIntervalRow}
+                TaskAccessory={date === today ? FocusButton : undefined}
+              />
+            )}
           </View>
         }
         footer={date === today ? <TodayRoutinesSection /> : undefined}
         emptyState={
-          isEmptyOtherDay ? (
-            <EmptyState
-              drawing={CALENDAR_DRAWING}
-              title="A clear day"
-              message="Nothing is scheduled or due."
-            />
+          scheduledTasks.length === 0 ? (
+            <DayEmptyState date={date} isDayEmpty={isDayEmpty} />
           ) : undefined
         }
       />

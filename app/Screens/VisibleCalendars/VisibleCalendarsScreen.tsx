@@ -19,7 +19,7 @@ export function VisibleCalendarsScreen(): ReactNode {
   const { hiddenCalendarIds } = useSettings();
   const updateSettings = useSettingsUpdater();
   return (
-    <Screen title="Visible calendars">
+    <Screen title="Calendars" captureButton="header">
       <ScreenScrollView>
         <CalendarAccessBanner status={status} />
         {status === 'loading' && <ActivityIndicator aria-label="Reading your calendars" />}
@@ -27,7 +27,7 @@ export function VisibleCalendarsScreen(): ReactNode {
           <EmptyState
             drawing={{ ...CALENDAR_DRAWING, badgeIcon: 'eye' }}
             title="No calendars to show"
-            message="The calendars of your device’s calendar app appear here once Daybraid can read them."
+            message="Your calendars appear here once Daybraid can read them."
           />
         )}
         {calendars.length > 0 && (

@@ -17,6 +17,7 @@ export function CalendarTile(): ReactNode {
     <FeatureTile
       {...CATEGORIES.event}
       label="Calendar"
+      requiresPro
       status={itemCount === 0 ? 'Plan your time' : `${itemCount} today`}
       onPress={() => navigation.navigate('Calendar')}
     />

@@ -10,7 +10,7 @@ import { TimeSlotFields } from '@Components/Form/TimeSlotFields';
 import { useRuntime } from '@Contexts/RuntimeContext';
 import { useToast } from '@Contexts/ToastContext';
 import { selectWritableCalendars } from '@Domain/Calendar/calendarEvent';
-import { trashTask } from '@Domain/Tasks/taskCommands';
+import { clarifyAsAppointment } from '@Domain/Clarify/clarifyCommands';
 import { getInitialTimeSlot } from '@Domain/Tasks/timeSlot';
 import { useCalendars } from '@Hooks/useCalendars';
 import { useSettings } from '@Hooks/useSettings';
@@ -41,7 +41,9 @@ export function AppointmentStep({ applyDecision, ...layoutProps }: StepProps): R
     const { title, notes } = getTask(runtime, task.id) ?? task;
     if (!(await createEventOnce({ title, notes, ...timeSlot }, calendarId))) return;
     showToast({ message: 'Added to your calendar', description: formatDateTime(timeSlot.start) });
-    applyDecision(trashTask, { isReversible: false });
+    applyDecision((current, { now }) => clarifyAsAppointment(current, now), {
+      isReversible: false,
+    });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { CategoryGrid } from '@Components/Base/CategoryGrid';
@@ -30,7 +31,7 @@ export function ClarifyItem({ task, queue }: Pick<StepProps, 'task' | 'queue'>):
   const { services, events } = useRuntime();
   const executeCommand = useCommand();
   const [step, setStep] = useState<ClarifyStep>();
-  useHardwareBack(step !== undefined, () => setStep(undefined));
+  useHardwareBack(useIsFocused() && step !== undefined, () => setStep(undefined));
 
   const applyDecision: StepProps['applyDecision'] = (
     command,

@@ -32,7 +32,11 @@ export function ClarifySummary({ queue }: { queue: ClarifyQueue }): ReactNode {
         ) : (
           <SuccessView
             title="That’s all for now"
-            message={`${clarifiedText} and left ${skippedCount} in the Inbox for later.`}
+            message={
+              skippedCount === itemCount
+                ? 'Everything stays in the Inbox for later.'
+                : `${clarifiedText} and left ${skippedCount} in the Inbox for later.`
+            }
           />
         )}
       </ScreenScrollView>

@@ -23,8 +23,8 @@ function TwoMinuteTimer(): ReactNode {
     <View role="timer" style={styles.timer}>
       <ProgressRing
         progress={remainingMs / TIMER_DURATION_MS}
-        size={272}
-        strokeWidth={12}
+        size={240}
+        strokeWidth={10}
         color={CATEGORIES.done.color}
       >
         <AppText variant="countdown" isTabular allowFontScaling={false}>

@@ -16,7 +16,11 @@ export function NextActionStep({ applyDecision, ...layoutProps }: StepProps): Re
       footer={
         <Button
           label="Add to Next Actions"
-          onPress={() => applyDecision((task) => clarifyAsNextAction(task, answers))}
+          onPress={() =>
+            applyDecision((task, _commandContext, records) =>
+              clarifyAsNextAction(task, answers, records),
+            )
+          }
         />
       }
     >

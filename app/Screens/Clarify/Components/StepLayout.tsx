@@ -9,7 +9,9 @@ import { SectionHeader } from '@Components/Base/SectionHeader';
 import { StepProgress } from '@Components/Base/StepProgress';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
+import { MetadataLine } from '@Components/Tasks/MetadataLine';
 import { TaskTitleInput } from '@Components/Tasks/TaskTitleInput';
+import { useTaskMetadata } from '@Components/Tasks/useTaskMetadata';
 import { SPACING } from '@Constants/theme';
 import type { OpenRecords } from '@Domain/Records/openRecords';
 import type { RecordChange } from '@Domain/Records/recordTypes';
@@ -49,6 +51,7 @@ export function StepLayout({
   children,
 }: StepLayoutProps): ReactNode {
   const { formatInlineDate } = useDateFormatter();
+  const metadata = useTaskMetadata(task, ['notes']);
   const { position, itemCount } = queue;
   return (
     <Screen
@@ -72,6 +75,7 @@ export function StepLayout({
             {position} of {itemCount} · captured {formatInlineDate(toLocalDate(task.createdAt))}
           </AppText>
           <TaskTitleInput task={task} />
+          <MetadataLine parts={metadata} numberOfLines={2} />
           {task.notes !== '' && (
             <AppText variant="caption" color="textSecondary" numberOfLines={3}>
               {task.notes.slice(0, NOTES_PREVIEW_LENGTH)}

@@ -38,6 +38,7 @@ export function ProjectPage({ summary }: { summary: ProjectSummary }): ReactNode
     >
       <TaskList
         sections={[...openSections, completedSection]}
+        hasEditableHeader
         header={
           <>
             <ProjectHeading summary={summary} />

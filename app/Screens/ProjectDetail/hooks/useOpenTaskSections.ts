@@ -4,7 +4,8 @@ import { createCountedSection, createStatusSections } from '@Components/Tasks/cr
 import type { TaskSection } from '@Components/Tasks/TaskList';
 import { CATEGORIES } from '@Constants/categories';
 import type { ProjectSummary } from '@Domain/Projects/projectSummary';
-import { isAction, selectProjectTasks } from '@Domain/Projects/projectTasks';
+import { selectProjectTasks } from '@Domain/Projects/projectTasks';
+import { isAction } from '@Domain/Tasks/availability';
 import { useRecords } from '@Hooks/useRecords';
 import { useReorderAction } from '@Hooks/useReorderAction';
 

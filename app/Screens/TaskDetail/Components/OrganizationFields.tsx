@@ -4,20 +4,20 @@ import { ListGroup } from '@Components/Base/ListGroup';
 import { PropertyRow } from '@Components/Form/PropertyRow';
 import { AreaSheet } from '@Components/Pickers/AreaSheet';
 import { ContextSheet } from '@Components/Pickers/ContextSheet';
-import { ProjectSheet } from '@Components/Pickers/ProjectSheet';
 import { StatusSheet } from '@Components/Pickers/StatusSheet';
+import { ProjectField } from '@Components/Projects/ProjectField';
 import { CATEGORIES } from '@Constants/categories';
+import { useRuntime } from '@Contexts/RuntimeContext';
 import { getTaskArea } from '@Domain/Areas/getTaskArea';
 import { resolveContexts } from '@Domain/Contexts/contextIndex';
-import { getTaskProject } from '@Domain/Tasks/availability';
 import { isTaskOpen, type OpenTaskStatus, type Task } from '@Domain/Tasks/task';
-import { setTaskStatus } from '@Domain/Tasks/taskCommands';
+import { createProjectPatch, setTaskStatus } from '@Domain/Tasks/taskCommands';
 import { useRecords } from '@Hooks/useRecords';
 import { useTaskActions } from '@Hooks/useTaskActions';
 
 export function OrganizationFields({ task }: { task: Task }): ReactNode {
   const { updateTask, executeTaskCommand } = useTaskActions();
-  const project = useRecords((records) => getTaskProject(task, records.projects));
+  const { recordStore } = useRuntime();
   const area = useRecords((records) => getTaskArea(task, records));
   const contexts = useRecords((records) => records.contexts);
   const contextLabels = resolveContexts(task.contextIds, contexts).map(
@@ -28,6 +28,10 @@ export function OrganizationFields({ task }: { task: Task }): ReactNode {
     executeTaskCommand(task.id, (current, now, records) =>
       setTaskStatus(current, status, now, records),
     );
+  }
+
+  function setProject(projectId: string | undefined): void {
+    updateTask(task.id, createProjectPatch(task, projectId, recordStore.getState()));
   }
 
   return (
@@ -43,17 +47,7 @@ export function OrganizationFields({ task }: { task: Task }): ReactNode {
           />
         }
       />
-      <PropertyRow
-        title="Project"
-        icon="folder-outline"
-        value={project?.title}
-        sheet={
-          <ProjectSheet
-            selectedProjectId={project?.id}
-            onSelect={(projectId) => updateTask(task.id, { projectId })}
-          />
-        }
-      />
+      <ProjectField projectId={task.projectId} onChange={setProject} />
       <PropertyRow
         title="Contexts"
         icon="at"

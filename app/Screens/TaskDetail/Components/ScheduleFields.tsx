@@ -10,7 +10,7 @@ import { RepeatRow } from '@Components/Recurrence/RepeatRow';
 import { TimeSlotSheet } from '@Components/Tasks/TimeSlotSheet';
 import { isTaskDeferred } from '@Domain/Tasks/availability';
 import { isTaskOpen, type Task } from '@Domain/Tasks/task';
-import { isTaskActionable } from '@Domain/Tasks/taskCommands';
+import { createDuePatch, isTaskActionable } from '@Domain/Tasks/taskCommands';
 import { createEstimatePatch, hasTimeSlot } from '@Domain/Tasks/timeSlot';
 import { formatDuration } from '@Domain/Time/formatDuration';
 import { toLocalDate } from '@Domain/Time/instant';
@@ -46,7 +46,7 @@ export function ScheduleFields({ task }: { task: Task }): ReactNode {
         icon="alert-circle-outline"
         date={task.due}
         valueColor={isOverdue ? 'danger' : 'text'}
-        onChange={(due) => updateTask(task.id, { due })}
+        onChange={(due) => updateTask(task.id, createDuePatch(task, due))}
         onClear={() => updateTask(task.id, { due: undefined }, 'Due date removed')}
       />
       {isTaskActionable(task) && isTaskDeferred(task, today) && <DeferRow task={task} />}

@@ -1,14 +1,14 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@Components/Base/IconButton';
+import { AddRow } from '@Components/Base/AddRow';
 import { ListGroup } from '@Components/Base/ListGroup';
-import { ListRow } from '@Components/Base/ListRow';
 import type { LabeledAction } from '@Components/Base/TextButton';
 import { EmptyState } from '@Components/Feedback/EmptyState';
 import { Screen } from '@Components/Layout/Screen';
 import { EMPTY_STATES } from '@Components/Lists/emptyStates';
 import { SearchButton } from '@Components/Search/SearchButton';
+import { SelectTasksButton } from '@Components/Selection/SelectTasksButton';
 import { TaskList, type TaskListHandle, type TaskSection } from '@Components/Tasks/TaskList';
 import { TASK_LISTS } from '@Constants/taskLists';
 import { SPACING } from '@Constants/theme';
@@ -44,11 +44,7 @@ export function ListLayout({
         hasTasks && (
           <>
             <SearchButton />
-            <IconButton
-              icon="checkbox-outline"
-              label="Select tasks"
-              onPress={() => listRef.current?.startSelection()}
-            />
+            <SelectTasksButton onPress={() => listRef.current?.startSelection()} />
           </>
         )
       }
@@ -57,28 +53,19 @@ export function ListLayout({
         ref={listRef}
         sections={sections}
         header={hasTasks && banner ? <View style={styles.banner}>{banner}</View> : undefined}
-        footer={hasTasks && addAction ? <AddRow {...addAction} /> : undefined}
+        footer={
+          hasTasks && addAction ? (
+            <View style={styles.addRow}>
+              <ListGroup>
+                <AddRow {...addAction} />
+              </ListGroup>
+            </View>
+          ) : undefined
+        }
         emptyState={<EmptyState {...EMPTY_STATES[list]} action={addAction} />}
         onEndReached={onEndReached}
       />
     </Screen>
-  );
-}
-
-function AddRow({ label, onPress }: LabeledAction): ReactNode {
-  return (
-    <View style={styles.addRow}>
-      <ListGroup>
-        <ListRow
-          title={label}
-          titleColor="accentText"
-          icon="add"
-          iconColor="accentText"
-          trailing={null}
-          onPress={onPress}
-        />
-      </ListGroup>
-    </View>
   );
 }
 

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
+import { createCountedSection } from '@Components/Tasks/createStatusSections';
 import type { TaskSection } from '@Components/Tasks/TaskList';
-import { getAgenda, type DayAgenda } from '@Domain/Agenda/dayAgenda';
-import { isNothingPlanned, selectTodayTasks, type TodayTasks } from '@Domain/Agenda/todayTasks';
-import type { Task } from '@Domain/Tasks/task';
+import { getAgenda, listItemKinds, type DayAgenda } from '@Domain/Agenda/dayAgenda';
+import { isNothingPlanned, selectTodayTasks } from '@Domain/Agenda/todayTasks';
 import { getWeekRange, type LocalDate } from '@Domain/Time/localDate';
 import type { CalendarStatus } from '@Hooks/useCalendarEvents';
 import { useDayAgendas } from '@Hooks/useDayAgendas';
 import { useRecords } from '@Hooks/useRecords';
 import { useLocalePreferences, useToday } from '@Hooks/useTime';
 
-import { UnfinishedTaskActions } from '../Components/UnfinishedTaskActions';
+import { useTodaySections } from './useTodaySections';
 
 interface DayOverview {
   weekAgendas: DayAgenda[];
@@ -19,21 +19,10 @@ interface DayOverview {
   /** The task lists below the timeline. */
   sections: TaskSection[];
   shouldSuggestNextStep: boolean;
-}
-
-function createSection(title: string, tasks: readonly Task[]): TaskSection {
-  return { key: title, header: { title, detail: String(tasks.length) }, tasks };
-}
-
-function createTodaySections(todayTasks: TodayTasks): TaskSection[] {
-  return [
-    {
-      ...createSection('Unfinished', todayTasks.unfinishedTasks),
-      rowOptions: { Footer: UnfinishedTaskActions },
-    },
-    createSection('Due and flagged', todayTasks.dueAndFlaggedTasks),
-    createSection('Follow up', todayTasks.followUpTasks),
-  ];
+  /** Whether the day has no event, class or task. False until the calendar has loaded. */
+  isDayEmpty: boolean;
+  /** False if there is neither an item to show nor a task that could fill the free time. */
+  hasTimeline: boolean;
 }
 
 export function useDayOverview(date: LocalDate): DayOverview {
@@ -43,21 +32,20 @@ export function useDayOverview(date: LocalDate): DayOverview {
   const projects = useRecords((records) => records.projects);
   const { agendas, calendarStatus } = useDayAgendas(getWeekRange(date, firstWeekday));
   const agenda = getAgenda(agendas, date);
-
   const todayTasks = useMemo(
     () => selectTodayTasks({ tasks, projects }, today),
     [tasks, projects, today],
   );
-  const sections = useMemo(
-    () =>
-      date === today ? createTodaySections(todayTasks) : [createSection('Due', agenda.dueTasks)],
-    [date, today, todayTasks, agenda],
-  );
+  const todaySections = useTodaySections(todayTasks);
+  const hasItems = listItemKinds(agenda).length > 0;
+
   return {
     weekAgendas: agendas,
     agenda,
     calendarStatus,
-    sections,
+    sections: date === today ? todaySections : [createCountedSection('Due', agenda.dueTasks)],
     shouldSuggestNextStep: date === today && isNothingPlanned(todayTasks, today),
+    isDayEmpty: calendarStatus !== 'loading' && !hasItems,
+    hasTimeline: hasItems || tasks.size > 0,
   };
 }

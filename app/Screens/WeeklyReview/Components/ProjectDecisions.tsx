@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { Chip } from '@Components/Base/Chip';
 import { TextPromptSheet } from '@Components/Pickers/TextPromptSheet';
 import { useProjectActions } from '@Components/Projects/useProjectActions';
+import { RowChips } from '@Components/Tasks/RowChips';
 import { useSheet } from '@Contexts/SheetContext';
 import type { Project } from '@Domain/Projects/project';
 import { addTask } from '@Domain/Tasks/addTask';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
 import { useCommand } from '@Hooks/useCommand';
-
-import { DecisionRow } from './DecisionRow';
 
 export function ProjectDecisions({ project }: { project: Project }): ReactNode {
   const { showSheet } = useSheet();
@@ -37,7 +36,7 @@ export function ProjectDecisions({ project }: { project: Project }): ReactNode {
   );
 
   return (
-    <DecisionRow>
+    <RowChips>
       <Chip
         label="Add action"
         aria-label={`Add action: ${project.title}`}
@@ -56,6 +55,6 @@ export function ProjectDecisions({ project }: { project: Project }): ReactNode {
         tint="routine"
         onPress={() => changeStatus('completed')}
       />
-    </DecisionRow>
+    </RowChips>
   );
 }

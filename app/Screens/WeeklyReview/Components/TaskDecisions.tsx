@@ -4,11 +4,10 @@ import { Chip } from '@Components/Base/Chip';
 import { IconButton } from '@Components/Base/IconButton';
 import { DateSheet } from '@Components/Pickers/DateSheet';
 import { ActivateButton } from '@Components/Tasks/ActivateButton';
+import { RowChips } from '@Components/Tasks/RowChips';
 import { useSheet } from '@Contexts/SheetContext';
 import type { Task } from '@Domain/Tasks/task';
 import { useTaskActions } from '@Hooks/useTaskActions';
-
-import { DecisionRow } from './DecisionRow';
 
 export function WaitingDecisions({ task }: { task: Task }): ReactNode {
   const { showSheet } = useSheet();
@@ -21,7 +20,7 @@ export function WaitingDecisions({ task }: { task: Task }): ReactNode {
     />
   );
   return (
-    <DecisionRow>
+    <RowChips>
       <Chip
         label="Follow up"
         aria-label={`Follow up: ${task.title}`}
@@ -29,7 +28,7 @@ export function WaitingDecisions({ task }: { task: Task }): ReactNode {
         onPress={() => showSheet(followUpSheet)}
       />
       <ActivateButton task={task} label="Do it myself" />
-    </DecisionRow>
+    </RowChips>
   );
 }
 
