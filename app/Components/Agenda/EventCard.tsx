@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { CATEGORIES } from '@Constants/categories';
 import type { CalendarEvent } from '@Domain/Calendar/calendarEvent';
@@ -7,7 +7,7 @@ import { useDateFormatter } from '@Hooks/useTime';
 
 import { AgendaCard } from './AgendaCard';
 
-export function EventCard({
+export const EventCard = memo(function EventCard({
   event,
   isNarrow,
 }: {
@@ -31,4 +31,4 @@ export function EventCard({
       onPress={() => openEvent(event)}
     />
   );
-}
+});

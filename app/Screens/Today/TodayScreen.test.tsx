@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createInterval, createTask } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { advanceTime, pressControl } from '@test/userActions';
+import { advanceTime, pressControl, typeText } from '@test/userActions';
 
 function renderWithTask(fields, options = {}) {
   return renderApp({
@@ -151,6 +151,16 @@ describe('while another tab completes a task', () => {
 
     expect(screen.queryByText('Due and flagged')).toBeNull();
   });
+});
+
+test('shows a title that was edited while the task’s detail covered Today', async () => {
+  await renderWithTask({ due: '2027-03-10' });
+  await pressControl('Report');
+  await typeText('Title', 'Annual report');
+
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Annual report, Due today')).toBeOnTheScreen();
 });
 
 test('the review day offers the weekly review', async () => {
