@@ -5,7 +5,7 @@ import { useRuntime } from '@Contexts/RuntimeContext';
 const AUTOSAVE_DELAY_MS = 500;
 
 /** Props for a text input. */
-export interface AutosavedText {
+interface AutosavedText {
   value: string;
   onChangeText: (text: string) => void;
   onBlur: () => void;

@@ -9,7 +9,7 @@ import { useCalendarQuery } from './useCalendarQuery';
 
 export type CalendarStatus = CalendarEventsResult['status'] | 'loading';
 
-export interface CalendarEventsState {
+interface CalendarEventsState {
   status: CalendarStatus;
   events: CalendarEvent[];
 }

@@ -8,7 +8,7 @@ import { CALENDAR_TIMEOUT_MS } from '@Store/loadCalendarEvents';
 import type { CalendarStatus } from './useCalendarEvents';
 import { useCalendarQuery } from './useCalendarQuery';
 
-export interface CalendarsState {
+interface CalendarsState {
   status: CalendarStatus;
   calendars: CalendarInfo[];
 }

@@ -12,7 +12,7 @@ import { useUndo } from './useUndo';
  * Commits the changes of `command`. With `undoMessage`, shows that message with Undo.
  * On failure, shows the cause and returns `undefined`; the caller then keeps the user's input.
  */
-export type ExecuteCommand = (command: Command, undoMessage?: string) => Commit | undefined;
+type ExecuteCommand = (command: Command, undoMessage?: string) => Commit | undefined;
 
 export function useCommand(): ExecuteCommand {
   const runtime = useRuntime();

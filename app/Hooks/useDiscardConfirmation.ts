@@ -1,9 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useDialog } from '@Contexts/DialogContext';
-
 import { useAppNavigation } from './useAppNavigation';
+import { useDiscardDialog } from './useDiscardDialog';
 
 /**
  * Asks before the screen closes while `hasUnsavedInput`. Returns a function to call after saving,
@@ -11,16 +10,8 @@ import { useAppNavigation } from './useAppNavigation';
  */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   const navigation = useAppNavigation();
-  const showDialog = useDialog();
+  const confirmDiscard = useDiscardDialog();
   const isSaved = useRef(false);
-
-  function confirmDiscard(): Promise<'discard' | undefined> {
-    return showDialog({
-      title: 'Discard your changes?',
-      actions: [{ value: 'discard', label: 'Discard', isDestructive: true }],
-      cancelLabel: 'Keep editing',
-    });
-  }
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);

@@ -21,7 +21,7 @@ import { useCommand } from './useCommand';
 export type TaskCommand = (task: Task, now: Instant, records: OpenRecords) => RecordChange[];
 
 /** Each action applies to the task's current version, and returns `undefined` if saving failed. */
-export interface TaskActions {
+interface TaskActions {
   executeTaskCommand: (
     taskId: string,
     command: TaskCommand,

@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
 
-export interface ButtonProps extends TouchableProps {
+interface ButtonProps extends TouchableProps {
   label: string;
   icon?: IconName;
   variant?: ButtonVariant;

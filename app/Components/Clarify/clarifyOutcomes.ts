@@ -1,9 +1,26 @@
 import type { CategoryOption } from '@Components/Base/CategoryGrid';
 import { CATEGORIES } from '@Constants/categories';
+import type { RecordChange } from '@Domain/Records/recordTypes';
+import type { Task } from '@Domain/Tasks/task';
+import { setTaskStatus, trashTask } from '@Domain/Tasks/taskCommands';
+import type { Instant } from '@Domain/Time/instant';
 
 /** Outcomes that ask further questions. */
 export type ClarifyStep = 'next' | 'project' | 'doNow' | 'appointment' | 'delegate';
-export type ClarifyOutcome = ClarifyStep | 'someday' | 'reference' | 'trash';
+type ImmediateOutcome = 'someday' | 'reference' | 'trash';
+export type ClarifyOutcome = ClarifyStep | ImmediateOutcome;
+
+export function isImmediateOutcome(outcome: ClarifyOutcome): outcome is ImmediateOutcome {
+  return outcome === 'someday' || outcome === 'reference' || outcome === 'trash';
+}
+
+export function applyImmediateOutcome(
+  task: Task,
+  outcome: ImmediateOutcome,
+  now: Instant,
+): RecordChange[] {
+  return outcome === 'trash' ? trashTask(task) : setTaskStatus(task, outcome, now);
+}
 
 export const CLARIFY_OPTIONS: readonly CategoryOption<ClarifyOutcome>[] = [
   { ...CATEGORIES.next, value: 'next', description: 'I can do it soon' },

@@ -5,7 +5,7 @@ import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
 import { SPACING, type ColorToken } from '@Constants/theme';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   color?: ColorToken;

@@ -110,3 +110,13 @@ test('a double tap on an outcome does not decide the following item', async () =
 
   expect(runtime.recordStore.getState().tasks.size).toBe(1);
 });
+
+test('Back asks before it discards a typed first action', async () => {
+  await openClarify();
+  await pressControl('Project');
+  await typeText('What is the first action?', 'Take photos');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,16 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { CategoryGrid } from '@Components/Base/CategoryGrid';
 import {
+  applyImmediateOutcome,
   CLARIFY_OPTIONS,
+  isImmediateOutcome,
   type ClarifyOutcome,
   type ClarifyStep,
 } from '@Components/Clarify/clarifyOutcomes';
 import { useRuntime } from '@Contexts/RuntimeContext';
-import { setTaskStatus, trashTask } from '@Domain/Tasks/taskCommands';
 import { useCommand } from '@Hooks/useCommand';
-import { useHardwareBack } from '@Hooks/useHardwareBack';
 
 import { AppointmentStep } from './AppointmentStep';
 import { DelegateStep } from './DelegateStep';
@@ -31,7 +30,6 @@ export function ClarifyItem({ task, queue }: Pick<StepProps, 'task' | 'queue'>):
   const { services, events } = useRuntime();
   const executeCommand = useCommand();
   const [step, setStep] = useState<ClarifyStep>();
-  useHardwareBack(useIsFocused() && step !== undefined, () => setStep(undefined));
 
   const applyDecision: StepProps['applyDecision'] = (
     command,
@@ -50,9 +48,8 @@ export function ClarifyItem({ task, queue }: Pick<StepProps, 'task' | 'queue'>):
   };
 
   function selectOutcome(outcome: ClarifyOutcome): void {
-    if (outcome === 'trash') applyDecision(trashTask);
-    else if (outcome === 'someday' || outcome === 'reference')
-      applyDecision((current, { now }) => setTaskStatus(current, outcome, now));
+    if (isImmediateOutcome(outcome))
+      applyDecision((current, { now }) => applyImmediateOutcome(current, outcome, now));
     else setStep(outcome);
   }
 

@@ -26,6 +26,7 @@ export function DelegateStep({ applyDecision, ...layoutProps }: StepProps): Reac
     <StepLayout
       {...layoutProps}
       question="Hand it over"
+      hasUnsavedInput={name.trim() !== ''}
       footer={<Button label="Move to Waiting For" onPress={submitAnswers} />}
     >
       <TextField

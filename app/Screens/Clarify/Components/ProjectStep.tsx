@@ -37,6 +37,7 @@ export function ProjectStep({ applyDecision, ...layoutProps }: StepProps): React
     <StepLayout
       {...layoutProps}
       question="Make it a project"
+      hasUnsavedInput={answers.firstAction.trim() !== ''}
       footer={<Button label="Create project" onPress={submitAnswers} />}
     >
       <TextField

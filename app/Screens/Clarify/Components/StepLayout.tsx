@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -18,6 +19,9 @@ import type { RecordChange } from '@Domain/Records/recordTypes';
 import type { CommandContext } from '@Domain/Records/syncedRecord';
 import type { Task } from '@Domain/Tasks/task';
 import { toLocalDate } from '@Domain/Time/instant';
+import { useDiscardConfirmation } from '@Hooks/useDiscardConfirmation';
+import { useDiscardDialog } from '@Hooks/useDiscardDialog';
+import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { useDateFormatter } from '@Hooks/useTime';
 
 import type { ClarifyQueue } from '../hooks/useClarifyQueue';
@@ -38,6 +42,8 @@ export interface StepProps {
 
 interface StepLayoutProps extends Omit<StepProps, 'applyDecision'> {
   question: string;
+  /** Asks before Back, Skip or closing the screen. */
+  hasUnsavedInput?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -47,26 +53,35 @@ export function StepLayout({
   queue,
   onBack,
   question,
+  hasUnsavedInput = false,
   footer,
   children,
 }: StepLayoutProps): ReactNode {
   const { formatInlineDate } = useDateFormatter();
   const metadata = useTaskMetadata(task, ['notes']);
+  const confirmDiscard = useDiscardDialog();
   const { position, itemCount } = queue;
+
+  async function goBack(): Promise<void> {
+    if (!hasUnsavedInput || (await confirmDiscard())) onBack?.();
+  }
+
+  async function skipItem(): Promise<void> {
+    if (!hasUnsavedInput || (await confirmDiscard()))
+      queue.recordDecision({ taskId: task.id, isReversible: true });
+  }
+
+  useDiscardConfirmation(hasUnsavedInput);
+  useHardwareBack(useIsFocused() && onBack !== undefined, goBack);
+
   return (
     <Screen
       title="Clarify"
       dismissButton={onBack ? 'back' : 'close'}
       captureButton="header"
-      actions={
-        <IconButton
-          icon="play-skip-forward-outline"
-          label="Skip"
-          onPress={() => queue.recordDecision({ taskId: task.id, isReversible: true })}
-        />
-      }
+      actions={<IconButton icon="play-skip-forward-outline" label="Skip" onPress={skipItem} />}
       footer={footer}
-      onDismiss={onBack}
+      onDismiss={onBack && goBack}
     >
       <ScreenScrollView gap={0}>
         <StepProgress currentStep={position} stepCount={itemCount} />

@@ -4,14 +4,18 @@ import { AppText } from '@Components/Base/AppText';
 import { Button } from '@Components/Base/Button';
 import { Card } from '@Components/Base/Card';
 import { CategoryGrid } from '@Components/Base/CategoryGrid';
-import { CLARIFY_OPTIONS, type ClarifyOutcome } from '@Components/Clarify/clarifyOutcomes';
+import {
+  applyImmediateOutcome,
+  CLARIFY_OPTIONS,
+  isImmediateOutcome,
+  type ClarifyOutcome,
+} from '@Components/Clarify/clarifyOutcomes';
 import { NextActionFields } from '@Components/Clarify/NextActionFields';
 import { SuccessView } from '@Components/Feedback/SuccessView';
 import { TaskTitleInput } from '@Components/Tasks/TaskTitleInput';
 import { CATEGORIES } from '@Constants/categories';
 import { clarifyAsNextAction, type NextActionAnswers } from '@Domain/Clarify/clarifyCommands';
 import type { Task } from '@Domain/Tasks/task';
-import { setTaskStatus, trashTask } from '@Domain/Tasks/taskCommands';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { useTaskActions } from '@Hooks/useTaskActions';
 
@@ -57,9 +61,8 @@ export function ClarifyPage({ task }: { task: Task }): ReactNode {
   useHardwareBack(answers !== undefined, () => setAnswers(undefined));
 
   function selectOutcome(outcome: ClarifyOutcome): void {
-    if (outcome === 'trash') executeTaskCommand(task.id, trashTask);
-    else if (outcome === 'someday' || outcome === 'reference')
-      executeTaskCommand(task.id, (current, now) => setTaskStatus(current, outcome, now));
+    if (isImmediateOutcome(outcome))
+      executeTaskCommand(task.id, (current, now) => applyImmediateOutcome(current, outcome, now));
     else
       setAnswers({
         contextIds: task.contextIds,
