@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
 
@@ -18,7 +18,7 @@ export function useCalendarQuery<Result>(query: () => Promise<Result>): Result |
     async function runQuery(): Promise<void> {
       const requestId = ++latestRequestId;
       const result = await query();
-      if (requestId === latestRequestId) setResponse({ query, result });
+      if (requestId === latestRequestId) startTransition(() => setResponse({ query, result }));
     }
     void runQuery();
     events.on('calendarChange', runQuery).on('dayChange', runQuery);
