@@ -37,8 +37,8 @@ test.describe('beside the tablet sidebar', () => {
 
 test('a block moves to another day in 3 Days', async ({ page }) => {
   await pressControl(page, '3 Days');
-  const startPoint = await getPoint(findControl(page, BUDGET_BLOCK));
   const { x } = await getHourPoint(page, '12:00', 'Friday');
+  const startPoint = await getPoint(findControl(page, BUDGET_BLOCK));
 
   await dragWithLongPress(page, startPoint, { x, y: startPoint.y + HOUR_HEIGHT });
 

@@ -17,6 +17,8 @@ test('day, week and month', async ({ page }) => {
   await drawerTouch.endTouch();
   await saveScreenshots(page, 'calendar-overlap');
   await pressControl(page, 'Undo');
+  await pressControl(page, 'Zoom in');
+  await saveScreenshots(page, 'calendar-zoomed');
   await pressControl(page, /Go to date/);
   await pressControl(page, 'Today');
   await pressControl(page, 'Week');

@@ -18,6 +18,20 @@ test('import from reminders', async ({ page }) => {
   await saveScreenshots(page, 'import-unchanged');
 });
 
+test('import progress', async ({ page }) => {
+  const rows = Array.from({ length: 30_000 }, (_, index) => `task,Task ${index},4,1`);
+  await openSettings(page, { scenario: 'empty', networkState: 'offline' });
+  await pressControl(page, 'Import tasks');
+  await chooseFiles(page, 'Choose a file', {
+    name: 'Archive.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(['TYPE,CONTENT,PRIORITY,INDENT', ...rows].join('\n')),
+  });
+  await pressControl(page, 'Preview import');
+  await pressControl(page, /^Import [\d,]+ tasks/);
+  await saveScreenshots(page, 'import-progress');
+});
+
 test('import failures', async ({ page }) => {
   await openSettings(page, { scenario: 'empty', calendarPermission: 'denied' });
   await pressControl(page, 'Import tasks');

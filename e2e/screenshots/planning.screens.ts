@@ -51,6 +51,18 @@ test('no tasks to plan', async ({ page }) => {
   await saveScreenshots(page, 'plan-empty');
 });
 
+test('a deadline that fits again', async ({ page }) => {
+  await openApp(page, { scenario: 'empty' });
+  await pressControl(page, 'Capture');
+  await page.getByRole('textbox').fill('Write the thesis today for 12h');
+  await pressControl(page, 'Add to Inbox');
+  await pressControl(page, /Show$/);
+  await page.getByText(/ short$/).waitFor();
+  await pressControl(page, 'Complete Write the thesis');
+  await page.getByText('It all fits').waitFor();
+  await saveScreenshots(page, 'plan-deadlines-empty');
+});
+
 test('free tier', async ({ page }) => {
   await openApp(page, { entitlement: 'none' });
   await saveScreenshots(page, 'plan-free-tier');

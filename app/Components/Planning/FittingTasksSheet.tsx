@@ -17,6 +17,7 @@ import { useDateFormatter } from '@Hooks/useTime';
 import { FREE_TIME_DRAWING } from './drawings';
 import { FittingTaskRow } from './FittingTaskRow';
 import { NewTaskSheet } from './NewTaskSheet';
+import { useDeferredTasks } from './useDeferredTasks';
 import { usePlanningInputs } from './usePlanningInputs';
 
 /** Offers the tasks that fit the free `interval`, and schedules the chosen one as early as possible. */
@@ -25,7 +26,7 @@ export function FittingTasksSheet({ interval }: { interval: Interval }): ReactNo
   const { updateTask } = useTaskActions();
   const { formatRelativeDate, formatTime, formatTimeRange } = useDateFormatter();
   const date = toLocalDate(interval.start);
-  const { candidates, constraints } = usePlanningInputs(date);
+  const { candidates, constraints } = usePlanningInputs(useDeferredTasks(), date);
   // The rows are fixed at opening, so that they do not shift while the sheet closes.
   const [proposals] = useState(() => listFittingProposals(candidates, interval, constraints));
   const isIntervalFilled = useRef(false);

@@ -13,6 +13,7 @@ import { createStyles } from '@Hooks/createStyles';
 import { useIsPro } from '@Hooks/useIsPro';
 
 import { FittingTasksSheet } from './FittingTasksSheet';
+import { useDeferredTasks } from './useDeferredTasks';
 import { usePlanningInputs } from './usePlanningInputs';
 
 /** A free interval of a timeline. On Pro, it opens the tasks that fit. */
@@ -21,7 +22,7 @@ export function FreeIntervalRow({ interval }: { interval: Interval }): ReactNode
   const { showSheet } = useSheet();
   const isPro = useIsPro();
   const { start, end } = interval;
-  const { candidates, constraints } = usePlanningInputs(toLocalDate(start));
+  const { candidates, constraints } = usePlanningInputs(useDeferredTasks(), toLocalDate(start));
   const fitLabel = useMemo(
     () => (isPro ? describeFittingTasks(candidates, { start, end }, constraints) : undefined),
     [isPro, candidates, start, end, constraints],

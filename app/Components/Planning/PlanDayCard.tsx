@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import { CallToAction } from '@Components/Base/CallToAction';
 import { Icon } from '@Components/Base/Icon';
@@ -14,6 +14,7 @@ import { useIsPro } from '@Hooks/useIsPro';
 import { useSettings } from '@Hooks/useSettings';
 import { useCurrentMinute, useDateFormatter, useToday } from '@Hooks/useTime';
 
+import { useDeferredTasks } from './useDeferredTasks';
 import { usePlanningInputs } from './usePlanningInputs';
 
 interface PlanDayCardProps {
@@ -28,15 +29,16 @@ interface PlanOffer {
 }
 
 function usePlanOffer({ agenda, isCalendarLoading }: PlanDayCardProps): PlanOffer {
-  const { date } = agenda;
+  const deferredAgenda = useDeferredValue(agenda);
+  const { date } = deferredAgenda;
   const today = useToday();
   const now = useCurrentMinute();
   const hours = useSettings();
   const { formatInlineDate } = useDateFormatter();
-  const { candidates, constraints } = usePlanningInputs(date);
+  const { candidates, constraints } = usePlanningInputs(useDeferredTasks(), date);
   const plan = useMemo(
-    () => planDay({ agenda, candidates, now, hours, constraints }),
-    [agenda, candidates, now, hours, constraints],
+    () => planDay({ agenda: deferredAgenda, candidates, now, hours, constraints }),
+    [deferredAgenda, candidates, now, hours, constraints],
   );
   if (getDurationMin(plan.planningWindow) === 0)
     return { date: addDays(date, 1), title: 'Plan tomorrow', subtitle: 'Wake up to a ready day' };

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { selectPlanningCandidates } from '@Domain/Planning/candidates';
 import { findUnavailableIntervals } from '@Domain/Planning/contextHours';
 import type { SlotConstraints } from '@Domain/Planning/proposal';
+import type { OpenRecords } from '@Domain/Records/openRecords';
 import type { Task } from '@Domain/Tasks/task';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { useRecords } from '@Hooks/useRecords';
@@ -14,10 +15,9 @@ interface PlanningInputs {
   constraints: SlotConstraints;
 }
 
-export function usePlanningInputs(date: LocalDate): PlanningInputs {
+export function usePlanningInputs(tasks: OpenRecords['tasks'], date: LocalDate): PlanningInputs {
   const now = useCurrentMinute();
   const { defaultEstimateMin } = useSettings();
-  const tasks = useRecords((records) => records.tasks);
   const projects = useRecords((records) => records.projects);
   const contexts = useRecords((records) => records.contexts);
   const candidates = useMemo(

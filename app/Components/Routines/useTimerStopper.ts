@@ -4,7 +4,7 @@ import { getTimerElapsedMs, stopRoutineTimer } from '@Domain/Routines/logCommand
 import type { RoutineSummary } from '@Domain/Routines/routineSummary';
 import { quoteTitle } from '@Domain/Text/quoteTitle';
 import { formatDuration } from '@Domain/Time/formatDuration';
-import { addMinutes, MINUTE_MS, type Instant } from '@Domain/Time/instant';
+import { addMinutes, MINUTE_MS, toLocalDate, type Instant } from '@Domain/Time/instant';
 import { useRoutineActions } from '@Hooks/useRoutineActions';
 import { useDateFormatter } from '@Hooks/useTime';
 
@@ -14,7 +14,7 @@ const MAX_UNCONFIRMED_OVERRUN_MIN = 120;
 export function useTimerStopper({ routine, currentDay: { target } }: RoutineSummary): () => void {
   const { clock } = useServices();
   const showDialog = useDialog();
-  const { formatDateTime } = useDateFormatter();
+  const { formatInlineDate, formatTime } = useDateFormatter();
   const { executeRoutineCommand } = useRoutineActions();
 
   function stopTimerAt(stoppedAt: Instant): void {
@@ -31,7 +31,7 @@ export function useTimerStopper({ routine, currentDay: { target } }: RoutineSumm
   async function confirmStopTime(startedAt: Instant, elapsedMin: number): Promise<void> {
     const choice = await showDialog({
       title: 'Was the timer left running?',
-      message: `Started: ${formatDateTime(startedAt)}. The time counts for that day.`,
+      message: `It started ${formatInlineDate(toLocalDate(startedAt))} at ${formatTime(startedAt)}. The time counts for that day.`,
       actions: [
         { value: 'target', label: `Log ${formatDuration(target)}` },
         { value: 'elapsed', label: `Log ${formatDuration(elapsedMin)}` },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@Constants/theme';
@@ -8,7 +8,7 @@ import { useDateFormatter, useLocalePreferences } from '@Hooks/useTime';
 import { listHours, useGridMetrics } from './gridMetrics';
 import { GridText } from './GridText';
 
-export function HourLabels(): ReactNode {
+export const HourLabels = memo(function HourLabels(): ReactNode {
   const metrics = useGridMetrics();
   const { uses24HourClock } = useLocalePreferences();
   const { formatClockTime } = useDateFormatter();
@@ -37,6 +37,6 @@ export function HourLabels(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ label: { top: -SPACING.sm, textAlign: 'right' } });

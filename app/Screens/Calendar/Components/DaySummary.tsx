@@ -112,7 +112,7 @@ export function DaySummary({ agenda, barRange, isLoadingEvents }: DaySummaryProp
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'center', gap: 2, padding: SPACING.md, paddingVertical: 10 },
   bar: { height: 6, marginTop: 2, marginBottom: 5 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 7 },
   mark: { width: 9, height: 9, borderWidth: 1.5, borderRadius: RADII.full },
   title: { flex: 1 },
   declinedTitle: { textDecorationLine: 'line-through' },

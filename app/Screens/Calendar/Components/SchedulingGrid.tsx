@@ -107,7 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
   viewport: { flex: 1, zIndex: 1 },
   content: { flexDirection: 'row', overflow: 'hidden' },
   columns: { flexDirection: 'row' },
-  zoomButton: { position: 'absolute', left: SPACING.md, bottom: SPACING.sm },
+  zoomButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.sm },
   topDivider: {
     position: 'absolute',
     top: 0,

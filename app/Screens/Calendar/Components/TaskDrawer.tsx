@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,7 +19,11 @@ import { PlanDayChip } from './PlanDayChip';
 import { useDragControls } from '../Drag/DragContext';
 
 /** The tasks without a time slot. It is also the drop target that unschedules a block. */
-export function TaskDrawer({ selectedDate }: { selectedDate: LocalDate }): ReactNode {
+export const TaskDrawer = memo(function TaskDrawer({
+  selectedDate,
+}: {
+  selectedDate: LocalDate;
+}): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
@@ -76,8 +80,9 @@ export function TaskDrawer({ selectedDate }: { selectedDate: LocalDate }): React
         <FlatList
           horizontal
           data={drawerTasks}
-          initialNumToRender={6}
-          windowSize={5}
+          initialNumToRender={3}
+          maxToRenderPerBatch={3}
+          windowSize={3}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.cards}
           keyExtractor={(task) => task.id}
@@ -94,7 +99,7 @@ export function TaskDrawer({ selectedDate }: { selectedDate: LocalDate }): React
       )}
     </View>
   );
-}
+});
 
 const TOP_CORNERS = { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet };
 

@@ -47,7 +47,7 @@ export function ProjectBreakdown({ days }: { days: readonly FocusDay[] }): React
         {projectTotals.map(({ project, focusedMin }) => (
           <View key={project?.id ?? ''} accessible style={styles.project}>
             <View style={styles.labels}>
-              <AppText numberOfLines={1} style={styles.title}>
+              <AppText numberOfLines={2} style={styles.title}>
                 {project?.title ?? 'No project'}
               </AppText>
               <AppText variant="callout" color="textSecondary" isTabular>

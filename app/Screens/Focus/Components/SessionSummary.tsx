@@ -8,23 +8,27 @@ import { SPACING } from '@Constants/theme';
 import type { FocusSession } from '@Domain/Focus/focusSession';
 import { formatCount } from '@Domain/Text/formatCount';
 import { formatDuration } from '@Domain/Time/formatDuration';
+import { toLocalDate } from '@Domain/Time/instant';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useFocusStreak, useTodayFocusedMin } from '@Hooks/useFocusStats';
+import { useDateFormatter } from '@Hooks/useTime';
 
 import { FocusTaskCard } from './FocusTaskCard';
 import { useFocusActions } from '../hooks/useFocusActions';
 
 export function SessionSummary({ session }: { session: FocusSession }): ReactNode {
   const todayMin = useTodayFocusedMin();
+  const { formatInlineDate } = useDateFormatter();
   const streak = useFocusStreak();
-  const { state, focusedMin, cyclesDone, cyclesPlanned, taskId } = session;
+  const { state, focusedMin, cyclesDone, cyclesPlanned, taskId, startedAt } = session;
+  const dateSuffix = todayMin === 0 ? ` ${formatInlineDate(toLocalDate(startedAt))}` : '';
   return (
     <SuccessView
       title={state === 'finished' ? 'Session complete' : 'Session ended'}
       message={
         focusedMin === 0
           ? 'That was under a minute. Come back when you’re ready.'
-          : `You focused for ${formatDuration(focusedMin)}.`
+          : `You focused for ${formatDuration(focusedMin)}${dateSuffix}.`
       }
       icon={state === 'finished' ? 'checkmark-sharp' : 'flag'}
     >

@@ -7,10 +7,14 @@ import { COMPACT_FONT_SCALE } from '@Constants/theme';
 import { formatCount } from '@Domain/Text/formatCount';
 import { useAnnouncement } from '@Hooks/useAnnouncement';
 
-import type { ConfirmationState, PlanConfirmation } from '../hooks/usePlanConfirmation';
+import {
+  usePlanConfirmation,
+  type ConfirmationStatus,
+  type ConfirmedPlan,
+} from '../hooks/usePlanConfirmation';
 import type { PlanReview } from '../hooks/usePlanReview';
 
-const WARNINGS: Partial<Record<ConfirmationState['status'], string>> = {
+const WARNINGS: Partial<Record<ConfirmationStatus, string>> = {
   outdated: 'Your day just changed, so nothing was scheduled. Check the new times.',
   calendarUnavailable:
     'Your calendar couldn’t be checked, so nothing was scheduled. Confirm again to go ahead.',
@@ -18,17 +22,18 @@ const WARNINGS: Partial<Record<ConfirmationState['status'], string>> = {
 
 interface ConfirmFooterProps {
   review: PlanReview;
-  confirmation: PlanConfirmation;
+  onConfirmed: (confirmedPlan: ConfirmedPlan) => void;
   /** Offered instead of Confirm if no task fits. */
   nextDayAction: LabeledAction;
 }
 
 export function ConfirmFooter({
   review,
-  confirmation: { state, confirmPlan },
+  onConfirmed,
   nextDayAction,
 }: ConfirmFooterProps): ReactNode {
-  const warning = WARNINGS[state.status];
+  const { status, confirmPlan } = usePlanConfirmation(review, onConfirmed);
+  const warning = WARNINGS[status];
   useAnnouncement(warning);
   if (review.plan.proposals.length === 0) return <Button {...nextDayAction} />;
   const acceptedCount = review.acceptedProposals.length;
@@ -47,7 +52,7 @@ export function ConfirmFooter({
           acceptedCount === 0 ? 'Choose a task' : `Confirm ${formatCount(acceptedCount, 'task')}`
         }
         disabled={acceptedCount === 0}
-        isLoading={state.status === 'checking'}
+        isLoading={status === 'checking'}
         onPress={confirmPlan}
       />
     </>

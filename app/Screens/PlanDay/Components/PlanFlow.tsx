@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '@Components/Base/IconButton';
 import { EmptyState } from '@Components/Feedback/EmptyState';
@@ -10,13 +10,14 @@ import { SPACING } from '@Constants/theme';
 import { useSheet } from '@Contexts/SheetContext';
 import { addDays, type LocalDate } from '@Domain/Time/localDate';
 import { useDateFormatter } from '@Hooks/useTime';
+import { useUndo } from '@Hooks/useUndo';
 
 import { ConfirmFooter } from './ConfirmFooter';
 import { NoCandidatesState } from './NoCandidatesState';
 import { PlanningSettingsSheet } from './PlanningSettingsSheet';
 import { PlanReviewContent } from './PlanReviewContent';
 import { PlanSuccess } from './PlanSuccess';
-import { usePlanConfirmation } from '../hooks/usePlanConfirmation';
+import type { ConfirmedPlan } from '../hooks/usePlanConfirmation';
 import { usePlanReview } from '../hooks/usePlanReview';
 
 interface PlanFlowProps {
@@ -30,7 +31,8 @@ export function PlanFlow({ date, replanTaskIds, onDateChange }: PlanFlowProps): 
   const { showSheet } = useSheet();
   const { formatInlineDate, formatRelativeDate, formatTime } = useDateFormatter();
   const review = usePlanReview(date, replanTaskIds);
-  const confirmation = usePlanConfirmation(review);
+  const undoCommit = useUndo();
+  const [confirmedPlan, setConfirmedPlan] = useState<ConfirmedPlan>();
   const title = replanTaskIds ? 'Replan' : 'Plan Your Day';
   const nextDate = addDays(date, 1);
   const nextDayAction = {
@@ -38,13 +40,18 @@ export function PlanFlow({ date, replanTaskIds, onDateChange }: PlanFlowProps): 
     onPress: () => onDateChange(nextDate),
   };
 
-  if (confirmation.state.status === 'confirmed') {
+  function undoPlan({ commit }: ConfirmedPlan): void {
+    undoCommit(commit);
+    setConfirmedPlan(undefined);
+  }
+
+  if (confirmedPlan) {
     return (
       <PlanSuccess
         screenTitle={title}
         date={date}
-        proposals={confirmation.state.proposals}
-        onUndo={confirmation.undoPlan}
+        proposals={confirmedPlan.proposals}
+        onUndo={() => undoPlan(confirmedPlan)}
       />
     );
   }
@@ -65,7 +72,7 @@ export function PlanFlow({ date, replanTaskIds, onDateChange }: PlanFlowProps): 
         review.status === 'ready' && (
           <ConfirmFooter
             review={review}
-            confirmation={confirmation}
+            onConfirmed={setConfirmedPlan}
             nextDayAction={nextDayAction}
           />
         )

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { hideMessage } from 'react-native-flash-message';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
 import { buildDayAgenda } from '@Domain/Agenda/dayAgenda';
@@ -6,62 +7,66 @@ import { isProposalValid, scheduleProposals } from '@Domain/Planning/confirmPlan
 import type { Proposal } from '@Domain/Planning/proposal';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCommand } from '@Hooks/useCommand';
-import { useUndo } from '@Hooks/useUndo';
 import type { Commit } from '@Store/commit';
 import { loadCalendarEvents, type CalendarEventsResult } from '@Store/loadCalendarEvents';
 
 import type { PlanReview } from './usePlanReview';
 
-export type ConfirmationState =
-  | { status: 'idle' | 'checking' | 'outdated' | 'calendarUnavailable' }
-  | { status: 'confirmed'; commit: Commit; proposals: Proposal[] };
+export type ConfirmationStatus = 'idle' | 'checking' | 'outdated' | 'calendarUnavailable';
 
-export interface PlanConfirmation {
-  state: ConfirmationState;
-  /** Reads the calendar again, then stores either all accepted proposals or none. */
-  confirmPlan: () => Promise<void>;
-  undoPlan: () => void;
+export interface ConfirmedPlan {
+  commit: Commit;
+  proposals: Proposal[];
 }
 
-export function usePlanConfirmation(review: PlanReview): PlanConfirmation {
-  const { acceptedProposals: proposals, calendarStatus } = review;
-  const { date } = review.plan;
+interface PlanConfirmation {
+  status: ConfirmationStatus;
+  /** Reads the calendar again, then stores either all accepted proposals or none. */
+  confirmPlan: () => Promise<void>;
+}
+
+export function usePlanConfirmation(
+  { acceptedProposals: proposals, calendarStatus, plan: { date } }: PlanReview,
+  onConfirmed: (confirmedPlan: ConfirmedPlan) => void,
+): PlanConfirmation {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const executeCommand = useCommand();
-  const undoCommit = useUndo();
-  const [state, setState] = useState<ConfirmationState>({ status: 'idle' });
+  const [status, setStatus] = useState<ConfirmationStatus>('idle');
   const isChecking = useRef(false);
 
-  function commitIfValid({ status, events }: CalendarEventsResult): ConfirmationState {
+  /** Returns the status to show instead of committing, or `undefined` if the plan still holds. */
+  function findRejectionStatus(calendar: CalendarEventsResult): ConfirmationStatus | undefined {
     // Leaving the screen during a slow calendar read cancels the confirmation.
-    if (!navigation.isFocused()) return { status: 'idle' };
+    if (!navigation.isFocused()) return 'idle';
     // A plan that was shown with the missing-calendar warning can be confirmed without events.
-    if (calendarStatus === 'granted' && status !== 'granted')
-      return { status: 'calendarUnavailable' };
+    if (calendarStatus === 'granted' && calendar.status !== 'granted') return 'calendarUnavailable';
+
     const records = runtime.recordStore.getState();
-    const agenda = buildDayAgenda(date, { ...records, events });
-    if (!proposals.every((proposal) => isProposalValid(proposal, agenda, records.tasks)))
-      return { status: 'outdated' };
-    const commit = executeCommand(() => scheduleProposals(proposals));
-    return commit ? { status: 'confirmed', commit, proposals } : { status: 'idle' };
+    const agenda = buildDayAgenda(date, { ...records, events: calendar.events });
+    const isValid = proposals.every((proposal) => isProposalValid(proposal, agenda, records.tasks));
+    return isValid ? undefined : 'outdated';
   }
 
   async function confirmPlan(): Promise<void> {
     if (isChecking.current) return;
     isChecking.current = true;
-    setState({ status: 'checking' });
+    setStatus('checking');
     const calendar = await loadCalendarEvents(runtime, { startDate: date, endDate: date });
     isChecking.current = false;
-    const newState = commitIfValid(calendar);
-    setState(newState);
-    if (newState.status !== 'confirmed') runtime.events.emit('calendarChange');
+
+    const rejectionStatus = findRejectionStatus(calendar);
+    setStatus(rejectionStatus ?? 'idle');
+    if (rejectionStatus) {
+      runtime.events.emit('calendarChange');
+      return;
+    }
+    const commit = executeCommand(() => scheduleProposals(proposals));
+    if (!commit) return;
+    // The Undo of an earlier toast would cover the plan's own.
+    hideMessage();
+    onConfirmed({ commit, proposals });
   }
 
-  function undoPlan(): void {
-    if (state.status === 'confirmed') undoCommit(state.commit);
-    setState({ status: 'idle' });
-  }
-
-  return { state, confirmPlan, undoPlan };
+  return { status, confirmPlan };
 }

@@ -49,7 +49,7 @@ function useDayPlan(
   const tasks = useRecords((records) => records.tasks);
   const { agendas, calendarStatus } = useDayAgendas({ startDate: date, endDate: date });
   const agenda = getAgenda(agendas, date);
-  const { candidates: allCandidates, constraints } = usePlanningInputs(date);
+  const { candidates: allCandidates, constraints } = usePlanningInputs(tasks, date);
   const plan = useMemo(() => {
     const candidates = (
       replanTaskIds ? selectReplanCandidates(tasks, replanTaskIds) : allCandidates

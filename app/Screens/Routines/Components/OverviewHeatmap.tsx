@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
+import { Heatmap } from '@Components/Charts/Heatmap';
 import { getHeatmapColor } from '@Components/Routines/getHeatmapColor';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
-import { splitIntoChunks } from '@Domain/Collections/splitIntoChunks';
 import {
   buildRoutineOverview,
   OVERVIEW_WEEK_COUNT,
@@ -36,18 +36,10 @@ export function OverviewHeatmap({
           {completionPercent === undefined ? 'Fills as you go' : `${completionPercent}% completed`}
         </AppText>
       </View>
-      <View style={styles.weeks}>
-        {splitIntoChunks(successRatios, DAYS_PER_WEEK).map((weekRatios, weekIndex) => (
-          <View key={weekIndex} style={styles.week}>
-            {weekRatios.map((ratio, dayIndex) => (
-              <View
-                key={dayIndex}
-                style={[styles.cell, { backgroundColor: getHeatmapColor(colors, ratio) }]}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      <Heatmap
+        cellColors={successRatios.map((ratio) => getHeatmapColor(colors, ratio))}
+        rowCount={DAYS_PER_WEEK}
+      />
     </Card>
   );
 }
@@ -61,7 +53,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  weeks: { flexDirection: 'row', gap: 3 },
-  week: { flex: 1, gap: 3 },
-  cell: { aspectRatio: 1, borderRadius: 4 },
 });
