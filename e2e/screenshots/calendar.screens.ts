@@ -19,6 +19,7 @@ test('day, week and month', async ({ page }) => {
   await pressControl(page, 'Undo');
   await pressControl(page, 'Zoom in');
   await saveScreenshots(page, 'calendar-zoomed');
+  await pressControl(page, 'Zoom out');
   await pressControl(page, /Go to date/);
   await pressControl(page, 'Today');
   await pressControl(page, 'Week');

@@ -43,7 +43,7 @@ export function BlockText({ label, details, height }: BlockTextProps): ReactNode
         {label.title}
       </GridText>
       {details.map((detail, index) => (
-        <GridText key={index} color={label.color} isTabular style={styles.line}>
+        <GridText key={index} color={label.color} numberOfLines={2} isTabular style={styles.line}>
           {detail}
         </GridText>
       ))}

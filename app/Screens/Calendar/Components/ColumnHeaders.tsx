@@ -10,7 +10,7 @@ import { listAllDayLabels } from '@Domain/CalendarGrid/itemLabels';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { useDateFormatter } from '@Hooks/useTime';
 
-import { createPagingActions } from './createPagingActions';
+import { createPagingActions } from '../createPagingActions';
 import { DateLabel } from './DateLabel';
 import { ItemPillStack } from './ItemPills';
 

@@ -45,7 +45,7 @@ export const PeriodView = memo(function PeriodView({
   return (
     <>
       <View style={styles.banner}>
-        <CalendarAccessBanner status={calendarStatus} message="Appointments are not shown." />
+        <CalendarAccessBanner status={calendarStatus} message="Events aren’t shown." />
       </View>
       {renderView()}
     </>

@@ -14,7 +14,7 @@ import { createStyles } from '@Hooks/createStyles';
 import { useSettings } from '@Hooks/useSettings';
 import { useToday } from '@Hooks/useTime';
 
-import { createPagingActions } from './createPagingActions';
+import { createPagingActions } from '../createPagingActions';
 import { DateLabel } from './DateLabel';
 import { DaySummary } from './DaySummary';
 import { PeriodTransition } from './PeriodTransition';
