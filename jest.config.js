@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  // Reading a global is slow inside Jest's VM context, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
   roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test'],
   moduleNameMapper: {
     ...iosPreset.moduleNameMapper,

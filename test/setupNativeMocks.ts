@@ -22,6 +22,9 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 
 setUpTests();
 
+// React captures a stack trace for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 8;
+
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 beforeEach(() => setWindowSize('phone'));
 afterEach(() => jest.clearAllTimers());

@@ -34,3 +34,6 @@ export const ContentInsetsContext = createContext<ContentInsets>({
   paddingBottom: 0,
   footerHeight: 0,
 });
+
+/** A route's first frame shows only its header, so that navigation starts without delay. */
+export const IsFirstFrameContext = createContext(false);

@@ -5,7 +5,7 @@ import { createDeviceServices } from '@Services/createDeviceServices';
 import { createDeviceKeyValueStore } from '@Services/KeyValueStore/createDeviceKeyValueStore';
 import { createPersistedStore } from '@Store/persistedStore';
 
-import type { DevHost } from '../DevHost';
+import { HOST_SERVICE_NAMES, type DevHost } from '../DevHost';
 import { DEV_OPTION_VALUES, devOptionsSchema } from '../devOptions';
 
 type OptionName = keyof typeof DEV_OPTION_VALUES;
@@ -35,29 +35,7 @@ export async function createHost(): Promise<DevHost> {
     })),
   );
 
-  const {
-    InkCanvas,
-    KeyListener,
-    files,
-    databaseFile,
-    keyValueStore,
-    haptics,
-    system,
-    StyledTextInput,
-    TimePicker,
-  } = createDeviceServices(`dev-${options.scenario}`);
-  return {
-    options,
-    services: {
-      InkCanvas,
-      KeyListener,
-      files,
-      databaseFile,
-      keyValueStore,
-      haptics,
-      system,
-      StyledTextInput,
-      TimePicker,
-    },
-  };
+  const deviceServices = createDeviceServices(`dev-${options.scenario}`);
+  const serviceEntries = HOST_SERVICE_NAMES.map((name) => [name, deviceServices[name]]);
+  return { options, services: Object.fromEntries(serviceEntries) as DevHost['services'] };
 }

@@ -21,7 +21,9 @@
       /* Under display: none, FlashList measures 0 px rows and mounts all of them. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+        opacity: 0;
+        pointer-events: none;
       }
       /* react-native-web ignores thumbColor while a switch is on. */
       [style*='background-color: rgb(0, 150, 136)'] {

@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { FocusSessionBar } from '@Components/Focus/FocusSessionBar';
 import { BOTTOM_CONTROLS_HEIGHT, SPACING } from '@Constants/theme';
 import {
   ContentInsetsContext,
+  IsFirstFrameContext,
   MAX_CONTENT_WIDTH,
   ScreenLayoutContext,
 } from '@Contexts/ScreenLayoutContext';
@@ -42,11 +43,17 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { hasCaptureButton, isBesideList, isFullWidth } = useContext(ScreenLayoutContext);
+  const isFirstFrame = useContext(IsFirstFrameContext);
   const capturePosition = hasCaptureButton ? 'none' : captureButton;
   const controlsHeight = useSizeClass() === 'compact' ? BOTTOM_CONTROLS_HEIGHT : SPACING.sm;
-  const contentInsets = footer
-    ? { paddingBottom: SPACING.lg, footerHeight }
-    : { paddingBottom: insets.bottom + controlsHeight + SPACING.sm, footerHeight: 0 };
+  const hasFooter = Boolean(footer);
+  const contentInsets = useMemo(
+    () =>
+      hasFooter
+        ? { paddingBottom: SPACING.lg, footerHeight }
+        : { paddingBottom: insets.bottom + controlsHeight + SPACING.sm, footerHeight: 0 },
+    [hasFooter, footerHeight, insets.bottom, controlsHeight],
+  );
 
   return (
     <View
@@ -67,7 +74,9 @@ export function Screen({
           }
         />
         <View style={styles.content}>
-          <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
+          <ContentInsetsContext value={contentInsets}>
+            {!isFirstFrame && children}
+          </ContentInsetsContext>
         </View>
         {footer && (
           <KeyboardStickyView

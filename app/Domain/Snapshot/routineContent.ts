@@ -41,7 +41,7 @@ function projectDay(
   return { day: getRoutineDay(history, date), streak: streakBeforeToday + calculateStreak(days) };
 }
 
-function listRowStates(summary: RoutineSummary, date: LocalDate): RoutineRowState[] {
+function buildRowStates(summary: RoutineSummary, date: LocalDate): RoutineRowState[] {
   const { routine, currentDay } = summary;
   const states: RoutineRowState[] = [];
   let value = date === currentDay.date ? currentDay.value : 0;
@@ -60,6 +60,15 @@ function listRowStates(summary: RoutineSummary, date: LocalDate): RoutineRowStat
     value = roundAmount(value + checkInAmount);
   }
   return states;
+}
+
+// A summary keeps its identity until its routine changes, so a task edit rebuilds no row.
+const rowStatesCache = new WeakMap<RoutineSummary, Record<LocalDate, RoutineRowState[]>>();
+
+function listRowStates(summary: RoutineSummary, date: LocalDate): RoutineRowState[] {
+  const statesByDate = rowStatesCache.get(summary) ?? {};
+  rowStatesCache.set(summary, statesByDate);
+  return (statesByDate[date] ??= buildRowStates(summary, date));
 }
 
 export function buildRoutineContent(

@@ -6,6 +6,7 @@ import { useSizeClass } from '@Hooks/useSizeClass';
 
 import { getVisibleRoutes, type PaneRoute } from './paneRouter';
 import { usePaneRole } from './usePaneRole';
+import { FirstFrameProvider } from '../Components/FirstFrameProvider';
 import { findDestinationRoute } from '../Sidebar/destinations';
 
 /** Provides the `ScreenLayout` that follows from the pane and the stack position of `route`. */
@@ -34,5 +35,9 @@ export function RouteLayout({
     }),
     [hasTwoPanes, isDestination, isFirstDetail, route.isInDetailPane, role],
   );
-  return <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>;
+  return (
+    <ScreenLayoutContext value={layout}>
+      <FirstFrameProvider>{children}</FirstFrameProvider>
+    </ScreenLayoutContext>
+  );
 }

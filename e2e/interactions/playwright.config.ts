@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testMatch: '*.bench.ts',
+  timeout: 900_000,
+  workers: 1,
+});
