@@ -44,6 +44,7 @@ module.exports = {
   // With a cold cache, a file's first test also transpiles the modules that it loads.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
