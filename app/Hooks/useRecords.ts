@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from 'react';
+import { useContext, useSyncExternalStore } from 'react';
 
+import { RecordSubscriptionContext } from '@Contexts/RecordSubscriptionContext';
 import { useRuntime } from '@Contexts/RuntimeContext';
 import type { RecordState } from '@Store/recordStore';
-
-import { useVisibleSubscription } from './useVisibleSubscription';
 
 /**
  * `selector` must return a stored value or a primitive. Derive lists from it with `useMemo`.
@@ -11,6 +10,6 @@ import { useVisibleSubscription } from './useVisibleSubscription';
  */
 export function useRecords<Selection>(selector: (records: RecordState) => Selection): Selection {
   const { recordStore } = useRuntime();
-  const subscribe = useVisibleSubscription(recordStore.subscribe);
+  const subscribe = useContext(RecordSubscriptionContext) ?? recordStore.subscribe;
   return useSyncExternalStore(subscribe, () => selector(recordStore.getState()));
 }

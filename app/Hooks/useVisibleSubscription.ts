@@ -7,9 +7,9 @@ import {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useContext } from 'react';
 
-import { isLargeDisplay } from './useSizeClass';
+import type { Subscribe } from '@Contexts/RecordSubscriptionContext';
 
-type Subscribe = (listener: () => void) => () => void;
+import { isLargeDisplay } from './useSizeClass';
 
 function isInactiveTab(navigation: NavigationProp<ParamListBase>, routeKey: string): boolean {
   const { type, routes, index } = navigation.getState();

@@ -10,7 +10,7 @@ import { TodayScreen } from '@Screens/Today/TodayScreen';
 import type { TabParamList } from '@Types/navigation';
 
 import { CurvedTabBar } from './Components/CurvedTabBar';
-import { FirstFrameProvider } from './Components/FirstFrameProvider';
+import { RouteProvider } from './Components/RouteProvider';
 import { useNavigationRequests } from './useNavigationRequests';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -23,7 +23,7 @@ export function Tabs(): ReactNode {
     <ScreenLayoutContext value={TOP_LEVEL_LAYOUT}>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <FirstFrameProvider>{children}</FirstFrameProvider>}
+        screenLayout={({ children }) => <RouteProvider>{children}</RouteProvider>}
         tabBar={(props) => hasTabBar && <CurvedTabBar {...props} />}
       >
         <Tab.Screen name="Today" component={TodayScreen} />

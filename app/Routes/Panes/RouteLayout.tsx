@@ -6,7 +6,7 @@ import { useSizeClass } from '@Hooks/useSizeClass';
 
 import { getVisibleRoutes, type PaneRoute } from './paneRouter';
 import { usePaneRole } from './usePaneRole';
-import { FirstFrameProvider } from '../Components/FirstFrameProvider';
+import { RouteProvider } from '../Components/RouteProvider';
 import { findDestinationRoute } from '../Sidebar/destinations';
 
 /** Provides the `ScreenLayout` that follows from the pane and the stack position of `route`. */
@@ -37,7 +37,7 @@ export function RouteLayout({
   );
   return (
     <ScreenLayoutContext value={layout}>
-      <FirstFrameProvider>{children}</FirstFrameProvider>
+      <RouteProvider>{children}</RouteProvider>
     </ScreenLayoutContext>
   );
 }
