@@ -14,7 +14,6 @@ function scrollToControl(page: Page, label: RegExp) {
 
 /** Replaces the ink of the sample's budget task through a backup, and opens that task. */
 async function openRestoredInk(page: Page, data: string) {
-  test.skip(test.info().project.name.startsWith('tablet'), 'Uses the phone navigation');
   const ink = [{ ...backup.records.ink[0], id: 'budget', updatedAt: backup.exportedAt, data }];
   const settings = { ...backup.settings, accent: 'indigo' };
   await openSettings(page);
@@ -59,13 +58,13 @@ test('a task without handwriting', async ({ page }) => {
   await saveScreenshots(page, 'handwriting-editor-empty');
 });
 
-test('unreadable handwriting', async ({ page }) => {
+test('unreadable handwriting', { tag: '@phone' }, async ({ page }) => {
   await openRestoredInk(page, '{"version":2}');
   await scrollToControl(page, /^Clear$/);
   await saveScreenshots(page, 'handwriting-unreadable');
 });
 
-test('a stylus stroke past the size limit', async ({ page }) => {
+test('a stylus stroke past the size limit', { tag: '@phone' }, async ({ page }) => {
   const strokes = [{ color: 'blue', points: `200,600 600,0${' 0,0'.repeat(62_472)}` }];
   await openRestoredInk(page, JSON.stringify({ version: 1, width: 300, height: 200, strokes }));
   await pressControl(page, 'Write in full screen');

@@ -2,7 +2,6 @@ import { openApp, pressControl, test } from '../previewTest';
 import { saveScreenshots } from './saveScreenshots';
 
 test.beforeEach(async ({ page }) => {
-  test.skip(test.info().project.name !== 'tablet', 'These flows set their own window size');
   await openApp(page);
 });
 
