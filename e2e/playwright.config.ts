@@ -13,6 +13,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  maxFailures: 6,
   use: {
     baseURL: externalUrl ?? `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
@@ -25,7 +26,7 @@ export default defineConfig({
   webServer: externalUrl
     ? undefined
     : {
-        command: `npx expo serve dev --port ${PREVIEW_PORT}`,
+        command: `npm exec --workspace dev -- expo serve --port ${PREVIEW_PORT}`,
         cwd: `${__dirname}/..`,
         port: PREVIEW_PORT,
       },

@@ -25,10 +25,11 @@ interface TimelineProps {
   TaskAccessory?: TaskRowOptions['Accessory'];
 }
 
-/** A task's card shows no start time and needs the full width, as does any card with large text. */
+/** A task's card shows no time, so it shares a row only if it starts at the row's time. */
 function splitSharedRow(row: TimelineRow, isLargeText: boolean): TimelineRow[] {
   if (row.kind !== 'items') return [row];
-  const shouldSplit = isLargeText || row.items.some((item) => item.kind === 'task');
+  const shouldSplit =
+    isLargeText || row.items.some((item) => item.kind === 'task' && item.start !== row.start);
   return shouldSplit
     ? row.items.map((item) => ({ ...row, key: item.key, start: item.start, items: [item] }))
     : [row];
