@@ -131,8 +131,19 @@ export function getMonthGridRange(date: LocalDate, firstWeekday: Weekday): DateR
   };
 }
 
+/** A range can span years, so this computes each month once and only appends the day numbers. */
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
-  const startMs = toUtcMs(startDate);
-  return Array.from({ length: dayCount }, (_, index) => toUtcDate(startMs + index * UTC_DAY_MS));
+  const dates: LocalDate[] = [];
+  while (dates.length < dayCount) {
+    const firstDate = addDays(startDate, dates.length);
+    const { year, month, day: firstDay } = getDateParts(firstDate);
+    const monthPrefix = firstDate.slice(0, -2);
+    const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
+    dates.push(firstDate);
+    for (let day = firstDay + 1; day <= lastDay && dates.length < dayCount; day += 1) {
+      dates.push(monthPrefix + padTwoDigits(day));
+    }
+  }
+  return dates;
 }
