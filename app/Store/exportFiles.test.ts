@@ -3,7 +3,13 @@ import { parse } from 'papaparse';
 import { readUndeletedRecords } from '@Database/transferQueries';
 import { selectDefaultLists } from '@Domain/Import/planImport';
 import { createTestRuntime } from '@test/createTestServices';
-import { createContext, createInterval, createProject, createTask } from '@test/factories';
+import {
+  createArea,
+  createContext,
+  createInterval,
+  createProject,
+  createTask,
+} from '@test/factories';
 import { parseLines } from '@test/importFiles';
 
 import { createTaskCsvFile } from './exportFiles';
@@ -96,6 +102,34 @@ test('the CSV imports into an empty app with its projects and contexts', async (
   const [{ projectId, contextIds }] = readRecords();
   expect(readRecords('project')).toMatchObject([{ id: projectId, title: 'Kitchen' }]);
   expect(readRecords('context')).toMatchObject([{ id: contextIds[0], name: 'home' }]);
+});
+
+test('an imported project gets the area that all its tasks share', async () => {
+  const file = await exportCsv({
+    area: [createArea({ id: 'home', title: 'Home' })],
+    project: [createProject({ id: 'kitchen', areaId: 'home' })],
+    task: [createTask({ projectId: 'kitchen' })],
+  });
+
+  const readRecords = await importIntoEmptyApp(file);
+
+  expect(readRecords('area')).toMatchObject([
+    { id: readRecords('project')[0].areaId, title: 'Home' },
+  ]);
+});
+
+test('an imported task joins the stored area of the same title', async () => {
+  const file = await exportCsv({
+    area: [createArea({ id: 'exported', title: 'HOME' })],
+    task: [createTask({ areaId: 'exported' })],
+  });
+  const runtime = await createTestRuntime({
+    records: { area: [createArea({ id: 'stored', title: 'Home' })] },
+  });
+
+  expect(previewImport(runtime, selectFile(file)).changes).toMatchObject([
+    { type: 'task', record: { areaId: 'stored' } },
+  ]);
 });
 
 test('importing the CSV into the app that exported it writes nothing', async () => {

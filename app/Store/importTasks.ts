@@ -9,11 +9,12 @@ import type { StoreRuntime } from './storeRuntime';
 
 /** Plans the import against the current records, and writes nothing. */
 export function previewImport(runtime: StoreRuntime, selection: ImportSelection): ImportPlan {
-  const { projects, contexts } = runtime.recordStore.getState();
+  const { projects, contexts, areas } = runtime.recordStore.getState();
   const target = {
     tasks: readAllVersions(runtime.database, 'task'),
     projects: readAllVersions(runtime.database, 'project'),
     contexts,
+    areas,
     activeSlotCount: countRemainingProjectSlots(
       projects,
       runtime.entitlementStore.getState().isPro,

@@ -22,7 +22,7 @@ export function addArea(
   title: string,
   { areas }: Pick<OpenRecords, 'areas'>,
   commandContext: CommandContext,
-): RecordChange[] {
+): RecordChange<'area'>[] {
   const order = createLastOrder(areas.values());
   return [
     { type: 'area', record: { ...createSyncedRecord(commandContext), title: title.trim(), order } },

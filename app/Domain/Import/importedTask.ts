@@ -30,6 +30,7 @@ export interface ImportedTask {
   completedAt?: Instant;
   assigneeName?: string;
   followUpDate?: LocalDate;
+  areaTitle?: string;
   contextNames: string[];
   checklist: Omit<ChecklistItem, 'id'>[];
 }

@@ -46,6 +46,7 @@ function normalizeTask(task: ImportedTask): ImportedTask {
     }),
     deferUntil: resolveDeferDate(task),
     estimateMin: durationMin > 0 && !exceedsEstimateLimit ? durationMin : undefined,
+    areaTitle: task.areaTitle && splitTaskText({ title: task.areaTitle, notes: '' }).title,
     contextNames: [...new Set(task.contextNames.map(normalizeContextName))].filter(Boolean),
     checklist: task.checklist.filter((item) => item.title.trim() !== ''),
   };

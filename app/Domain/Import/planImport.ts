@@ -8,6 +8,7 @@ import type { Task } from '@Domain/Tasks/task';
 
 import type { ImportContent, ImportedList } from './importedList';
 import { matchLists, type TaskMatch } from './matchLists';
+import { planAreas } from './planAreas';
 import { planProjects, type ListDestination } from './planProjects';
 import { planTask, type TaskPlan, type TaskPlanContext } from './planTask';
 
@@ -24,6 +25,7 @@ interface ImportTarget {
   tasks: readonly Task[];
   projects: readonly Project[];
   contexts: OpenRecords['contexts'];
+  areas: OpenRecords['areas'];
   /** How many more projects may be active. */
   activeSlotCount: number;
   defaultEstimateMin: number;
@@ -66,7 +68,9 @@ export function planImport(
     ...new Set(selectedLists.flatMap((list) => list.tasks.flatMap((task) => task.contextNames))),
   ];
   const contexts = ensureContexts(contextNames, target.contexts, commandContext);
+  const { areaIdsByTitle, changes: areaChanges } = planAreas(selectedLists, target.areas, now);
   const planContext: TaskPlanContext = {
+    areaIdsByTitle,
     now,
     includesCompleted,
     defaultEstimateMin: target.defaultEstimateMin,
@@ -77,6 +81,7 @@ export function planImport(
   };
   const listPlans = planProjects(lists, target.projects, {
     activeSlotCount: target.activeSlotCount,
+    areaIdsByTitle,
     includesCompleted,
     now,
   }).map((destination) => ({
@@ -90,14 +95,19 @@ export function planImport(
   const taskChanges = listPlans.flatMap(({ taskPlans }) =>
     taskPlans.flatMap(({ change }) => change ?? []),
   );
-  // A context that the user has deleted or renamed is not created again for unchanged tasks.
+  const projectChanges = listPlans.flatMap(({ change }) => change ?? []);
+  // A context or area that the user has deleted or renamed is not created again for unchanged tasks.
+  const usedAreaIds = new Set(
+    [...projectChanges, ...taskChanges].map(({ record }) => record.areaId),
+  );
   const usedContextIds = new Set(taskChanges.flatMap(({ record }) => record.contextIds));
   return {
     listPlans,
     omissions: content.omissions,
     changes: [
       ...contexts.changes.filter(({ record }) => usedContextIds.has(record.id)),
-      ...listPlans.flatMap(({ change }) => change ?? []),
+      ...areaChanges.filter(({ record }) => usedAreaIds.has(record.id)),
+      ...projectChanges,
       ...taskChanges,
     ],
   };

@@ -7,6 +7,7 @@ import type { Instant } from '@Domain/Time/instant';
 
 import { deriveRecordId } from './deriveRecordId';
 import type { MatchedList } from './matchLists';
+import type { AreaIdsByTitle } from './planAreas';
 
 export interface ListDestination {
   list: MatchedList;
@@ -19,6 +20,7 @@ export interface ListDestination {
 
 interface ProjectPlanOptions {
   activeSlotCount: number;
+  areaIdsByTitle: AreaIdsByTitle;
   includesCompleted: boolean;
   now: Instant;
 }
@@ -87,11 +89,18 @@ function needsProject({ source, matches }: MatchedList, includesCompleted: boole
   );
 }
 
+function findCommonAreaTitle({ matches }: MatchedList): string | undefined {
+  const [title, ...otherTitles] = new Set(
+    matches.map(({ importedTask }) => importedTask.areaTitle),
+  );
+  return otherTitles.length === 0 ? title : undefined;
+}
+
 /** Finds or creates the project of each list. `storedProjects` must include tombstones. */
 export function planProjects(
   lists: readonly MatchedList[],
   storedProjects: readonly Project[],
-  { activeSlotCount, includesCompleted, now }: ProjectPlanOptions,
+  { activeSlotCount, areaIdsByTitle, includesCompleted, now }: ProjectPlanOptions,
 ): ListDestination[] {
   const index: ProjectIndex = new Map();
   for (const project of storedProjects) addToIndex(index, project);
@@ -107,8 +116,9 @@ export function planProjects(
     const { source, title, notes = '', due, isOnHold } = list;
     const isOverLimit = !isOnHold && remainingSlotCount === 0;
     const status = isOnHold || isOverLimit ? 'onHold' : 'active';
+    const areaId = areaIdsByTitle.get(findCommonAreaTitle(list));
     const project = buildProject(
-      { title, notes, due, status, order, sourceListId: getSourceListId(list) },
+      { title, notes, due, status, order, areaId, sourceListId: getSourceListId(list) },
       { now, createId: () => deriveRecordId('project', source, title) },
     );
     addToIndex(index, project);

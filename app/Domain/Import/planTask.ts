@@ -6,6 +6,7 @@ import { addMinutes, toLocalDate, type Instant } from '@Domain/Time/instant';
 import type { ImportedTask } from './importedTask';
 import type { TaskMatch } from './matchLists';
 import { mergeImportedTask, type SourceSnapshot } from './mergeImportedTask';
+import type { AreaIdsByTitle } from './planAreas';
 import type { ListDestination } from './planProjects';
 
 /**
@@ -26,6 +27,7 @@ export interface TaskPlanContext {
   defaultEstimateMin: number;
   includesCompleted: boolean;
   contextIdsByName: ReadonlyMap<string, string | undefined>;
+  areaIdsByTitle: AreaIdsByTitle;
   createNextOrder: () => string;
 }
 
@@ -119,10 +121,12 @@ export function planTask(
   if (storedTask) return planUpdate(storedTask, importedTask, sourceSnapshot, now);
 
   const status = importedTask.status ?? (project ? 'next' : 'inbox');
+  const areaId = context.areaIdsByTitle.get(importedTask.areaTitle);
   const task = buildTask(
     {
       ...fields,
       status,
+      areaId: areaId === project?.areaId ? undefined : areaId,
       waitingSince: status === 'waiting' ? toLocalDate(now) : undefined,
       order: context.createNextOrder(),
       sourceReminderId: reminderId,

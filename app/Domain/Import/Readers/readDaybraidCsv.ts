@@ -60,6 +60,7 @@ function readTask(row: Row): ImportedTask {
     estimateMin: row.getNumber('Estimate (min)'),
     flagged: row.getBoolean('Flagged'),
     assigneeName: readText(row, 'Waiting for') || undefined,
+    areaTitle: readText(row, 'Area').trim() || undefined,
     contextNames: readText(row, 'Contexts').split(/,? /),
     checklist: readText(row, 'Checklist')
       .split('\n')
