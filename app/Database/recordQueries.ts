@@ -2,11 +2,12 @@ import type { RecordByType, RecordType } from '@Domain/Records/recordTypes';
 import type { SqlDatabase, SqlValue } from '@Services/SqlDatabase/SqlDatabase';
 
 import { insertCorruptRow } from './corruptRowQueries';
+import { parseStoredRecord } from './parseStoredRecord';
 import { RECORD_TABLES } from './recordTables';
 
 /**
- * `clauses` is constant SQL that follows the table name. Values go in `parameters`. A row that is
- * not JSON is recorded in `corrupt_row` and omitted, so that it cannot hide the others.
+ * `clauses` is constant SQL that follows the table name. Values go in `parameters`. An unreadable row
+ * is recorded in `corrupt_row` and omitted, so that it cannot hide the others.
  */
 export function queryRecords<Type extends RecordType>(
   database: SqlDatabase,
@@ -17,11 +18,9 @@ export function queryRecords<Type extends RecordType>(
   const sql = `SELECT data FROM ${RECORD_TABLES[type].name} ${clauses}`;
   const records: RecordByType[Type][] = [];
   for (const { data } of database.queryRows<{ data: string }>(sql, parameters)) {
-    try {
-      records.push(JSON.parse(data));
-    } catch {
-      insertCorruptRow(database, type, data);
-    }
+    const record = parseStoredRecord(type, data);
+    if (record) records.push(record);
+    else insertCorruptRow(database, type, data);
   }
   return records;
 }

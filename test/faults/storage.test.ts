@@ -77,6 +77,24 @@ test.each(['{"theme":', '', 'null', '[]', '7'])(
   },
 );
 
+test('corrupt sync state does not turn sync back on', async () => {
+  device.syncEngine.setEnabled(false);
+  device.services.keyValueStore.set('sync', '{"isEnabled":fa');
+
+  device = await restartDevice(device);
+
+  expect(getStatus(device).isActive).toBe(false);
+});
+
+test.each(['null', '7', '{"id":"first"}'])('the row %s is reported as corrupt', async (data) => {
+  device.services.network.setOnline(false);
+  device.database.executeMany('UPDATE task SET data = ? WHERE id = ?', [[data, 'first']]);
+
+  device = await restartDevice(device);
+
+  expect(countCorruptRows(device.database).totalCount).toBe(1);
+});
+
 test('an edit is uploaded although the sync queue was lost', async () => {
   const { keyValueStore } = device.services;
   saveTask(device, 'third');

@@ -4,8 +4,11 @@ import { instantSchema } from '@Domain/Time/instant';
 import { createPersistedStore, type PersistedStore } from '@Store/persistedStore';
 import type { StoreRuntime } from '@Store/storeRuntime';
 
+const STORAGE_KEY = 'sync';
+
 const syncStateSchema = z.object({
-  isEnabled: z.boolean().catch(true),
+  /** A corrupt value must not resume uploads that the user had turned off. */
+  isEnabled: z.boolean().catch(false),
   /** The account or directory that receives uploads. If unset, the current one is accepted. */
   locationId: z.string().optional().catch(undefined),
   cursor: z.string().optional().catch(undefined),
@@ -22,7 +25,11 @@ const syncStateSchema = z.object({
 export type SyncStateStore = PersistedStore<z.infer<typeof syncStateSchema>>;
 
 export function createSyncStateStore({ services }: StoreRuntime): SyncStateStore {
-  return createPersistedStore(services.keyValueStore, 'sync', syncStateSchema);
+  const isFirstUse = services.keyValueStore.getString(STORAGE_KEY) === undefined;
+  const schema = isFirstUse
+    ? syncStateSchema.extend({ isEnabled: z.boolean().catch(true) })
+    : syncStateSchema;
+  return createPersistedStore(services.keyValueStore, STORAGE_KEY, schema);
 }
 
 /**
