@@ -96,6 +96,7 @@ test.each([
   'meet 13pm',
   'swim 400m',
   'read John 3:16',
+  'memorize Romans 12:12',
   'shop is open 24/7',
   'rated 4/5',
   'find a 24 hour gym',

@@ -67,6 +67,8 @@ export const UNITS = createWordSet(`
 export const NUMBER_LABELS = createWordSet(`
   rate rated score scored result grade got size part page pages chapter verse psalm step question
   questions episode season version ratio scale pace apartment in
+  genesis exodus leviticus deuteronomy psalms proverbs ecclesiastes isaiah acts romans corinthians
+  galatians ephesians philippians colossians thessalonians hebrews revelation surah quran
 `);
 
 /** "At" after one of these does not introduce a time: "look at 3". */
