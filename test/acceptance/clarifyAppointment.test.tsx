@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createInterval, createTask } from '@test/factories';
 import { failNextWrite } from '@test/failNextWrite';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/userActions';
+import { advanceTime, pressControl } from '@test/userActions';
 
 const timeSlot = createInterval('14:00', '14:30');
 
@@ -46,6 +46,42 @@ test('a failed calendar write shows its cause and keeps the item', async () => {
 
   expect(screen.getByText(/does not have permission/)).toBeOnTheScreen();
   expect(readRecords('task')[0].status).toBe('inbox');
+});
+
+describe('an unresponsive calendar', () => {
+  let createEvent;
+
+  beforeEach(async () => {
+    const { deviceCalendar } = await openAppointmentStep();
+    createEvent = jest
+      .spyOn(deviceCalendar, 'createEvent')
+      .mockReturnValue(new Promise(() => undefined));
+    await pressControl('Add to calendar');
+    await advanceTime(10_000);
+  });
+
+  test('is reported after a timeout', () => {
+    expect(screen.getByText('Your calendar hasn’t confirmed the event')).toBeOnTheScreen();
+  });
+
+  test('receives no second event on a retry', async () => {
+    await pressControl('Add to calendar');
+
+    expect(createEvent).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('after 09:00, an item without a date defaults to 09:00 tomorrow', async () => {
+  const { deviceCalendar } = await openAppointmentStep({
+    now: '2027-03-10T10:20',
+    records: { task: [createTask({ title: 'Dentist' })] },
+  });
+
+  await pressControl('Add to calendar');
+
+  expect(deviceCalendar.getCreatedEvents()).toMatchObject([
+    createInterval('09:00', '09:30', '2027-03-11'),
+  ]);
 });
 
 test('retrying after a failed database write creates no second event', async () => {

@@ -4,9 +4,10 @@ import {
   toInstant,
   toLocalDate,
   type ClockTime,
+  type Instant,
 } from '@Domain/Time/instant';
 import { createIntervalFromDuration, getDurationMin, type Interval } from '@Domain/Time/interval';
-import { getLaterDate, type LocalDate } from '@Domain/Time/localDate';
+import { addDays, getLaterDate, type LocalDate } from '@Domain/Time/localDate';
 
 import { clampDeferDate } from './availability';
 import type { Task, TaskPatch } from './task';
@@ -86,4 +87,15 @@ export function getInitialTimeSlot(
         durationMin: task.estimateMin ?? defaultEstimateMin,
       };
   return createIntervalFromDuration(toInstant(getLaterDate(date, today), time), durationMin);
+}
+
+/** Like `getInitialTimeSlot`, but a task without a date gets tomorrow once today's slot has begun. */
+export function getUpcomingTimeSlot(
+  task: Task,
+  now: Instant,
+  defaultEstimateMin: number,
+): TimeSlot {
+  const today = toLocalDate(now);
+  const upcomingDate = toInstant(today, DEFAULT_START_TIME) < now ? addDays(today, 1) : today;
+  return getInitialTimeSlot(task, today, defaultEstimateMin, task.due ?? upcomingDate);
 }

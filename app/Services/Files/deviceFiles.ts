@@ -3,8 +3,12 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
 import { REPLACEMENT_CHARACTER } from '@Domain/Import/textFile';
+import { withTimeout } from '@Services/withTimeout';
 
 import type { Files } from './Files';
+
+/** A cloud provider can download the file first. */
+const READ_TIMEOUT_MS = 180_000;
 
 async function readPickedText(uri: string): Promise<string> {
   // The copy turns Android's content URIs, including those of cloud providers, into a local file.
@@ -31,7 +35,7 @@ export const deviceFiles: Files = {
       return documents.map(({ uri, name, size }) => ({
         fileName: name ?? '',
         byteCount: size ?? 0,
-        readText: () => readPickedText(uri),
+        readText: () => withTimeout(readPickedText(uri), READ_TIMEOUT_MS),
       }));
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];

@@ -11,10 +11,10 @@ import { useRuntime } from '@Contexts/RuntimeContext';
 import { useToast } from '@Contexts/ToastContext';
 import { selectWritableCalendars } from '@Domain/Calendar/calendarEvent';
 import { clarifyAsAppointment } from '@Domain/Clarify/clarifyCommands';
-import { getInitialTimeSlot } from '@Domain/Tasks/timeSlot';
+import { getUpcomingTimeSlot } from '@Domain/Tasks/timeSlot';
 import { useCalendars } from '@Hooks/useCalendars';
 import { useSettings } from '@Hooks/useSettings';
-import { useDateFormatter, useToday } from '@Hooks/useTime';
+import { useCurrentMinute, useDateFormatter } from '@Hooks/useTime';
 import { getTask } from '@Store/getTask';
 
 import { StepLayout, type StepProps } from './StepLayout';
@@ -24,13 +24,13 @@ export function AppointmentStep({ applyDecision, ...layoutProps }: StepProps): R
   const { task } = layoutProps;
   const runtime = useRuntime();
   const showToast = useToast();
-  const today = useToday();
+  const now = useCurrentMinute();
   const { formatDateTime } = useDateFormatter();
   const { defaultEstimateMin } = useSettings();
   const { status, calendars } = useCalendars();
   const { isCreating, createEventOnce } = useEventCreator();
   const [timeSlot, setTimeSlot] = useState(() =>
-    getInitialTimeSlot(task, today, defaultEstimateMin),
+    getUpcomingTimeSlot(task, now, defaultEstimateMin),
   );
   const [pickedCalendarId, setPickedCalendarId] = useState<string>();
   const writableCalendars = selectWritableCalendars(calendars);

@@ -28,7 +28,7 @@ export function ClarifySummary({ queue }: { queue: ClarifyQueue }): ReactNode {
     >
       <ScreenScrollView>
         {skippedCount === 0 ? (
-          <SuccessView title="Inbox zero" message={`${clarifiedText}. Everything has a place.`} />
+          <SuccessView title="Inbox zero" message={`${clarifiedText}.\nEverything has a place.`} />
         ) : (
           <SuccessView
             title="That’s all for now"

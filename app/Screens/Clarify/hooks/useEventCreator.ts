@@ -4,6 +4,8 @@ import { useDialog } from '@Contexts/DialogContext';
 import { useRuntime } from '@Contexts/RuntimeContext';
 import type { EventDraft } from '@Domain/Calendar/calendarEvent';
 import { useErrorToast } from '@Hooks/useErrorToast';
+import { withTimeout } from '@Services/withTimeout';
+import { CALENDAR_TIMEOUT_MS } from '@Store/loadCalendarEvents';
 
 interface EventCreator {
   isCreating: boolean;
@@ -44,11 +46,20 @@ export function useEventCreator(): EventCreator {
       showError('Couldn’t add the event', error);
       return false;
     });
-    const isCreated = await attempt.current;
-    if (isCreated) events.emit('calendarChange');
-    else attempt.current = undefined;
-    setIsCreating(false);
-    return isCreated;
+    try {
+      // The system's editor waits for the user, so it has no timeout.
+      const isCreated = await (calendarId === undefined
+        ? attempt.current
+        : withTimeout(attempt.current, CALENDAR_TIMEOUT_MS));
+      if (isCreated) events.emit('calendarChange');
+      else attempt.current = undefined;
+      return isCreated;
+    } catch (error) {
+      showError('Your calendar hasn’t confirmed the event', error);
+      return false;
+    } finally {
+      setIsCreating(false);
+    }
   }
 
   return { isCreating, createEventOnce };
