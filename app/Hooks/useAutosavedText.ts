@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
 
+import { useReloadLock } from './useReloadLock';
+
 const AUTOSAVE_DELAY_MS = 500;
 
 /** Props for a text input. */
@@ -22,6 +24,7 @@ export function useAutosavedText(
   const { events } = useRuntime();
   const [typedText, setTypedText] = useState<string>();
   const unsavedText = useRef<string>(undefined);
+  useReloadLock(typedText !== undefined);
 
   function saveUnsavedText(isEditingFinished: boolean): void {
     if (unsavedText.current !== undefined && !saveText(unsavedText.current, isEditingFinished))

@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 import { describeError } from '@Domain/Errors/userFacingError';
 import { yieldToEventLoop } from '@Store/commitInBatches';
 
+import { useReloadLock } from './useReloadLock';
+
 export interface TransferFailure {
   title: string;
   message: string;
@@ -28,6 +30,7 @@ export function useTransfer(): Transfer {
     progress: 0,
   });
   const isLocked = useRef(false);
+  useReloadLock(state.isRunning);
 
   const runOperation: Transfer['runOperation'] = async (failureTitle, operation) => {
     if (isLocked.current) return;

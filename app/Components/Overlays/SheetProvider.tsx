@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 
 import { SheetContext, type SheetControls } from '@Contexts/SheetContext';
+import { useReloadLock } from '@Hooks/useReloadLock';
 
 import { SheetFrame } from './SheetFrame';
 
@@ -20,6 +21,7 @@ function findTopSheet(sheets: readonly SheetEntry[]): SheetEntry | undefined {
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
   const [sheets, setSheets] = useState<SheetEntry[]>([]);
   const lastSheetId = useRef(0);
+  useReloadLock(sheets.length > 0);
 
   const closeMatchingSheets = useCallback(
     (shouldClose: (sheet: SheetEntry, all: SheetEntry[]) => boolean) => {

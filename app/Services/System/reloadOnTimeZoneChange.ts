@@ -2,6 +2,8 @@ import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import { isReloadLocked } from './reloadLock';
+
 /** Lets a share or a notification action that opened the app be committed first. */
 const RELOAD_DELAY_MS = 1_500;
 
@@ -17,10 +19,16 @@ function getTimeZone(): string | null {
 export function reloadOnTimeZoneChange(): void {
   const runtimeTimeZone = getTimeZone();
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleReload(): void {
+    timer = setTimeout(() => {
+      if (isReloadLocked()) scheduleReload();
+      else void reloadAppAsync('The time zone changed');
+    }, RELOAD_DELAY_MS);
+  }
+
   AppState.addEventListener('change', (state) => {
     clearTimeout(timer);
-    if (state === 'active' && getTimeZone() !== runtimeTimeZone) {
-      timer = setTimeout(() => reloadAppAsync('The time zone changed'), RELOAD_DELAY_MS);
-    }
+    if (state === 'active' && getTimeZone() !== runtimeTimeZone) scheduleReload();
   });
 }
