@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@Components/Base/AppText';
 import { Card } from '@Components/Base/Card';
 import { SPACING, type ColorToken } from '@Constants/theme';
+import { formatNumber } from '@Domain/Text/formatNumber';
 
 interface Stat {
   label: string;
-  value: string;
+  value: string | number;
   color?: ColorToken;
 }
 
@@ -23,7 +24,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactNode {
           style={styles.tile}
         >
           <AppText variant="title" color={color} isTabular>
-            {value}
+            {typeof value === 'number' ? formatNumber(value) : value}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {label}

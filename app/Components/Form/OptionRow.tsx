@@ -8,12 +8,20 @@ interface OptionRowProps extends ListRowProps {
 }
 
 /** A radio button by default. Pass `role="checkbox"` for a multiple choice. */
-export function OptionRow({ isSelected, ...rowProps }: OptionRowProps): ReactNode {
+export function OptionRow({ isSelected, role = 'radio', ...rowProps }: OptionRowProps): ReactNode {
+  const radioMark = isSelected ? <Icon name="checkmark" color="accentText" /> : null;
+  const checkboxMark = (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      color={isSelected ? 'accentText' : 'textSecondary'}
+      size={26}
+    />
+  );
   return (
     <ListRow
-      role="radio"
+      role={role}
       aria-checked={isSelected}
-      trailing={isSelected ? <Icon name="checkmark" color="accentText" /> : null}
+      trailing={role === 'checkbox' ? checkboxMark : radioMark}
       {...rowProps}
     />
   );

@@ -50,8 +50,11 @@ const BANNERS: Record<NotificationIssue, IssueBanner> = {
 
 /** Explains why notifications will not arrive, with the action that fixes it. */
 export function NotificationAccessBanner({
+  message,
   isDismissible,
 }: {
+  /** Replaces the message about reminders and the digest. */
+  message?: string;
   isDismissible?: boolean;
 }): ReactNode {
   const runtime = useRuntime();
@@ -64,6 +67,7 @@ export function NotificationAccessBanner({
   return (
     <Banner
       {...bannerProps}
+      message={message ?? bannerProps.message}
       action={{
         label: actionLabel,
         onPress: () =>

@@ -2,7 +2,8 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '@Components/Base/AppText';
 import { ListGroup } from '@Components/Base/ListGroup';
-import { TextField } from '@Components/Form/TextField';
+import { SearchField } from '@Components/Form/SearchField';
+import { formatNumber } from '@Domain/Text/formatNumber';
 import { normalizeSearchText } from '@Domain/Text/normalizeSearchText';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 12;
@@ -31,12 +32,14 @@ export function SearchableList<Item>({
   return (
     <>
       {items.length >= MIN_SEARCHABLE_ITEM_COUNT && (
-        <TextField label="Search" value={query} onChangeText={setQuery} />
+        <SearchField label="Search" placeholder="Search" query={query} onChange={setQuery} />
       )}
       <ListGroup>{matches.slice(0, MAX_VISIBLE_ITEM_COUNT).map(renderItem)}</ListGroup>
       {(matches.length === 0 || hiddenCount > 0) && (
         <AppText variant="caption" color="textSecondary" isCentered>
-          {hiddenCount > 0 ? `Search to find ${hiddenCount} more.` : 'Nothing matches your search.'}
+          {hiddenCount > 0
+            ? `Search to find ${formatNumber(hiddenCount)} more.`
+            : 'Nothing matches your search.'}
         </AppText>
       )}
     </>

@@ -1,3 +1,5 @@
+import { formatNumber } from '@Domain/Text/formatNumber';
+
 import { hasTarget, type Routine } from './routine';
 import type { RoutineDay } from './routineDay';
 import { countDays } from './routineStats';
@@ -6,7 +8,7 @@ import { countRequiredDays, type RoutineSummary } from './routineSummary';
 /** Formats as "8 glasses", "20 min" or "8". */
 export function formatAmount({ type, unit }: Routine, amount: number): string {
   const unitLabel = type === 'duration' ? 'min' : unit;
-  return unitLabel ? `${amount} ${unitLabel}` : String(amount);
+  return unitLabel ? `${formatNumber(amount)} ${unitLabel}` : formatNumber(amount);
 }
 
 /** Formats as "5 of 8 glasses", "Done", "On track" and so on. */
@@ -19,7 +21,7 @@ export function describeRoutineDay(
   if (hasTarget(routine.type)) {
     // A timer logs fractions of a minute.
     const hidesFraction = routine.type === 'duration' && Number.isInteger(target);
-    return `${hidesFraction ? Math.floor(value) : value} of ${formatAmount(routine, target)}`;
+    return `${formatNumber(hidesFraction ? Math.floor(value) : value)} of ${formatAmount(routine, target)}`;
   }
   const isAvoid = routine.type === 'avoid';
   if (value > 0) return isAvoid ? 'Slipped' : 'Done';

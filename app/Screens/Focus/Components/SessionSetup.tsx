@@ -36,7 +36,7 @@ export function SessionSetup({ setup, onChange }: SessionSetupProps): ReactNode 
         />
       )}
       <View style={styles.fields}>
-        <NotificationAccessBanner />
+        <NotificationAccessBanner message="You could miss a break." />
         <FocusTaskCard taskId={setup.taskId} onChangeTask={(taskId) => onChange({ taskId })} />
         <View style={styles.steppers}>
           {PLAN_FIELD_LABELS.map((fieldLabel) => (

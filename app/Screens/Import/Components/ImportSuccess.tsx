@@ -34,9 +34,17 @@ export function ImportSuccess({ summary }: { summary: ImportSummary }): ReactNod
     >
       <StatTiles
         stats={[
-          { label: 'New tasks', value: String(createdCount), color: CATEGORIES.task.color },
-          { label: 'Projects', value: String(newProjectCount), color: CATEGORIES.project.color },
-          { label: 'Updated', value: String(updatedCount) },
+          {
+            label: createdCount === 1 ? 'New task' : 'New tasks',
+            value: createdCount,
+            color: CATEGORIES.task.color,
+          },
+          {
+            label: newProjectCount === 1 ? 'Project' : 'Projects',
+            value: newProjectCount,
+            color: CATEGORIES.project.color,
+          },
+          { label: 'Updated', value: updatedCount },
         ]}
       />
     </TransferSuccess>

@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { Button } from '@Components/Base/Button';
-import { Icon } from '@Components/Base/Icon';
 import { IconBadge } from '@Components/Base/IconBadge';
 import { ListGroup } from '@Components/Base/ListGroup';
 import { OptionRow } from '@Components/Form/OptionRow';
@@ -50,13 +49,6 @@ function ListOption({ list, isSelected, onPress }: ListOptionProps): ReactNode {
       subtitle={describeList(list)}
       isSelected={isSelected}
       leading={<IconBadge icon={icon} color={color} size={34} />}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          color={isSelected ? 'accentText' : 'textSecondary'}
-        />
-      }
       onPress={onPress}
     />
   );

@@ -39,13 +39,13 @@ export function PreviewSummary({ summary }: { summary: ImportSummary }): ReactNo
     <View style={styles.container}>
       <StatTiles
         stats={[
-          { label: 'New', value: String(createdCount), color: 'accentText' },
+          { label: 'New', value: createdCount, color: 'accentText' },
           {
             label: 'Updated',
-            value: String(updatedCount),
+            value: updatedCount,
             color: updatedCount > 0 ? 'routine' : undefined,
           },
-          { label: 'Skipped', value: String(skippedCount) },
+          { label: 'Skipped', value: skippedCount },
         ]}
       />
       {skippedCount > 0 && (

@@ -34,7 +34,7 @@ export function NextOptionsSheet({
     <>
       <OptionSheet
         title="Time available"
-        subtitle={`Without an estimate, a task counts as ${formatDuration(defaultEstimateMin)}.`}
+        subtitle={`No estimate counts as ${formatDuration(defaultEstimateMin)}.`}
         options={TIME_OPTIONS}
         selectedValue={availableMin}
         onSelect={onSelectTime}

@@ -71,9 +71,9 @@ export function BackupPreview({
       <ScreenScrollView gap={SPACING.md}>
         <StatTiles
           stats={[
-            { label: 'To restore', value: String(restoredCount), color: 'accentText' },
-            { label: 'Newer here', value: String(newerCount) },
-            { label: 'Unchanged', value: String(identicalCount) },
+            { label: 'To restore', value: restoredCount, color: 'accentText' },
+            { label: 'Newer here', value: newerCount },
+            { label: 'Unchanged', value: identicalCount },
           ]}
         />
         <View>

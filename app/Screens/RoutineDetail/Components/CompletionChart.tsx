@@ -13,6 +13,7 @@ import {
 import { formatAmount } from '@Domain/Routines/describeRoutine';
 import type { RoutineSummary } from '@Domain/Routines/routineSummary';
 import { formatCount } from '@Domain/Text/formatCount';
+import { formatNumber } from '@Domain/Text/formatNumber';
 import { DAYS_PER_WEEK, getDateParts, toUtcMoment } from '@Domain/Time/localDate';
 import { useDateFormatter, useLocalePreferences } from '@Hooks/useTime';
 
@@ -34,7 +35,7 @@ function ChartCard({ title, targetLabel, target, bars }: ChartCardProps): ReactN
       </AppText>
       <BarChart
         bars={bars}
-        gridLines={[{ value: target, label: String(target) }]}
+        gridLines={[{ value: target, label: formatNumber(target) }]}
         color="routine"
       />
     </Card>

@@ -29,7 +29,7 @@ export function RoutineStatTiles({ routine }: { routine: Routine }): ReactNode {
           label: 'Completed',
           value: completionPercent === undefined ? '–' : `${completionPercent}%`,
         },
-        { label: 'Total days', value: String(countDays(days, 'success')) },
+        { label: 'Total days', value: countDays(days, 'success') },
       ]}
     />
   );

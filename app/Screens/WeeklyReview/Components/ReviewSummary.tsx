@@ -35,9 +35,17 @@ export function ReviewSummary({ onDone }: { onDone: () => void }): ReactNode {
           <CompletionChart />
           <StatTiles
             stats={[
-              { label: 'Ready to do', value: String(availableTaskCount), color: 'accentText' },
-              { label: 'Active projects', value: String(activeProjectCount), color: 'classEntry' },
-              { label: 'Projects done', value: String(completedProjectCount), color: 'routine' },
+              { label: 'Ready to do', value: availableTaskCount, color: 'accentText' },
+              {
+                label: activeProjectCount === 1 ? 'Active project' : 'Active projects',
+                value: activeProjectCount,
+                color: 'classEntry',
+              },
+              {
+                label: completedProjectCount === 1 ? 'Project done' : 'Projects done',
+                value: completedProjectCount,
+                color: 'routine',
+              },
             ]}
           />
         </SuccessView>

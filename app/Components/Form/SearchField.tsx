@@ -8,21 +8,30 @@ import { RADII, SPACING } from '@Constants/theme';
 import { createStyles } from '@Hooks/createStyles';
 
 interface SearchFieldProps {
+  label: string;
+  placeholder: string;
+  autoFocus?: boolean;
   query: string;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  placeholder,
+  autoFocus,
+  query,
+  onChange,
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <Icon name="search-outline" color="textSecondary" />
       <AppTextInput
         role="searchbox"
-        aria-label="Search text"
-        placeholder="Tasks, notes and projects"
+        aria-label={label}
+        placeholder={placeholder}
         value={query}
-        autoFocus
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -47,8 +56,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    marginHorizontal: SPACING.lg,
-    marginVertical: SPACING.xs,
     paddingLeft: 14,
     paddingRight: SPACING.xs,
     borderRadius: RADII.card,
