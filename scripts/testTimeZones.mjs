@@ -7,7 +7,7 @@ const jestPath = createRequire(import.meta.url).resolve('jest/bin/jest');
 
 for (const timeZone of TIME_ZONES) {
   console.log(`Time zone: ${timeZone}`);
-  execFileSync(process.execPath, [jestPath, 'app/Domain', 'expoDeviceCalendar'], {
+  execFileSync(process.execPath, [jestPath, 'domain.batch', 'expoDeviceCalendar'], {
     env: { ...process.env, TZ: timeZone },
     stdio: 'inherit',
   });

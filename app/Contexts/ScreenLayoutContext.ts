@@ -34,6 +34,3 @@ export const ContentInsetsContext = createContext<ContentInsets>({
   paddingBottom: 0,
   footerHeight: 0,
 });
-
-/** A route's first frame shows only its header, so that navigation starts without delay. */
-export const IsFirstFrameContext = createContext(false);

@@ -15,10 +15,14 @@ export function useCalendarQuery<Result>(query: () => Promise<Result>): Result |
 
   useEffect(() => {
     let latestRequestId = 0;
+    let latestResultJson: string | undefined;
     async function runQuery(): Promise<void> {
       const requestId = ++latestRequestId;
       const result = await query();
-      if (requestId === latestRequestId) startTransition(() => setResponse({ query, result }));
+      const resultJson = JSON.stringify(result);
+      if (requestId !== latestRequestId || resultJson === latestResultJson) return;
+      latestResultJson = resultJson;
+      startTransition(() => setResponse({ query, result }));
     }
     void runQuery();
     events.on('calendarChange', runQuery).on('dayChange', runQuery);

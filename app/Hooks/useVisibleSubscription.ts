@@ -1,11 +1,11 @@
 import {
-  NavigationContext,
-  NavigationRouteContext,
+  useNavigation,
+  useRoute,
   type NavigationProp,
   type ParamListBase,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useCallback, useContext } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useState } from 'react';
 
 import type { Subscribe } from '@Contexts/RecordSubscriptionContext';
 
@@ -22,31 +22,40 @@ function isScreenVisible(navigation: NavigationProp<ParamListBase>, routeKey: st
 }
 
 /**
- * Wraps `subscribe` for `useSyncExternalStore`: while the caller's screen is hidden, changes are
- * withheld until the screen appears again.
+ * Wraps `subscribe` so that changes are withheld while the caller's screen is hidden. When it
+ * appears again, the listeners run in a transition, which does not delay the navigation.
  */
 export function useVisibleSubscription(subscribe: Subscribe): Subscribe {
-  const navigation = useContext(NavigationContext);
-  const routeKey = useContext(NavigationRouteContext)?.key;
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const routeKey = useRoute().key;
+  const [listeners] = useState(() => new Set<() => void>());
+
+  useLayoutEffect(() => {
+    function notifyListeners(): void {
+      for (const listener of listeners) listener();
+    }
+    function notifyIfVisible(): void {
+      if (isScreenVisible(navigation, routeKey)) notifyListeners();
+    }
+    const stackNavigation = (navigation.getParent() ??
+      navigation) as NativeStackNavigationProp<ParamListBase>;
+    const unsubscribers = [
+      subscribe(notifyIfVisible),
+      navigation.addListener('state', () => startTransition(notifyIfVisible)),
+      navigation.addListener('focus', () => startTransition(notifyListeners)),
+      // The back gesture of iOS reveals a screen before it receives the focus.
+      stackNavigation.addListener('transitionStart', () => {
+        if (!isInactiveTab(navigation, routeKey)) startTransition(notifyListeners);
+      }),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [subscribe, navigation, routeKey, listeners]);
+
   return useCallback(
     (listener) => {
-      if (!navigation || routeKey === undefined) return subscribe(listener);
-      const notifyIfVisible = (): void => {
-        if (isScreenVisible(navigation, routeKey)) listener();
-      };
-      const stackNavigation = (navigation.getParent() ??
-        navigation) as NativeStackNavigationProp<ParamListBase>;
-      const unsubscribers = [
-        subscribe(notifyIfVisible),
-        navigation.addListener('state', notifyIfVisible),
-        navigation.addListener('focus', listener),
-        // The back gesture of iOS reveals a screen before it receives the focus.
-        stackNavigation.addListener('transitionStart', () => {
-          if (!isInactiveTab(navigation, routeKey)) listener();
-        }),
-      ];
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
     },
-    [subscribe, navigation, routeKey],
+    [listeners],
   );
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { measure } from 'react-native-reanimated';
 
 import { createEvent, createInterval, createTask } from '@test/factories';
 import { failNextWrite } from '@test/failNextWrite';
@@ -12,15 +12,10 @@ const GRID_TOP = 200;
 const HOUR_HEIGHT = 72;
 const DRAWER_Y = GRID_TOP + 24 * HOUR_HEIGHT + 50;
 
-// The test renderer has no layout. This frame shows all 24 hours without scrolling.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  measure: () => ({ pageX: 0, pageY: 200, width: 390, height: 24 * 72 }),
-}));
-
-// `HOUR_HEIGHT` applies at the default text size.
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+// This frame shows all 24 hours without scrolling.
+beforeEach(() => {
+  measure.mockReturnValue({ pageX: 0, pageY: GRID_TOP, width: 390, height: 24 * HOUR_HEIGHT });
+});
 
 function getHourY(hour) {
   return GRID_TOP + hour * HOUR_HEIGHT;

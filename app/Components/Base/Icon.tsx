@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import type { IconName } from '@Constants/icons';
 import type { ColorToken } from '@Constants/theme';
@@ -13,13 +14,28 @@ interface IconProps {
   customColor?: string;
 }
 
-/** Decorative: the enclosing control carries the accessibility label. */
+/**
+ * Decorative: the enclosing control carries the accessibility label. `ThemedRoot` has loaded the
+ * font, so the glyph needs none of the wrapper components of `<Ionicons>`.
+ */
 export function Icon({ name, size = 20, color = 'text', customColor }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={customColor ?? colors[color]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: customColor ?? colors[color] }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 /** A stored icon name can come from a newer release that has more icons. */
 export function resolveIconName(storedName: string): IconName {
   return Object.hasOwn(Ionicons.glyphMap, storedName) ? (storedName as IconName) : 'pricetag';
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal' },
+});

@@ -34,12 +34,12 @@ export function ListRow({
   subtitleColor = 'textSecondary',
   icon,
   iconColor = 'textSecondary',
-  leading = icon && <Icon name={icon} color={iconColor} />,
+  leading,
   value,
   valueColor = 'textSecondary',
   control,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={16} color="textSecondary" />,
+  trailing,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
@@ -59,7 +59,7 @@ export function ListRow({
     );
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
       <View style={styles.labels}>
         <AppText color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
           {title}
@@ -73,6 +73,9 @@ export function ListRow({
       </View>
       {!isLargeText && valueElement}
       {trailing}
+      {trailing === undefined && onPress && (
+        <Icon name="chevron-forward" size={16} color="textSecondary" />
+      )}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { startTransition, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@Components/Base/AppText';
@@ -10,6 +10,7 @@ import { captureTask } from '@Domain/Capture/captureTask';
 import { formatCount } from '@Domain/Text/formatCount';
 import { useCommand } from '@Hooks/useCommand';
 import { useSingleSubmit } from '@Hooks/useSingleSubmit';
+import type { Commit } from '@Store/commit';
 
 import { CaptureChips } from './CaptureChips';
 import { CaptureInput } from './CaptureInput';
@@ -45,10 +46,14 @@ export function CaptureForm({ undoMessage, onCaptured }: CaptureFormProps): Reac
 
   const submitCapture = useSingleSubmit(() => {
     if (capture.title === '') return false;
-    const commit = executeCommand(
-      (records, commandContext) => captureTask(capture, draft, records, commandContext),
-      undoMessage,
-    );
+    let commit: Commit | undefined;
+    // The lists behind the sheet render after it has started to close.
+    startTransition(() => {
+      commit = executeCommand(
+        (records, commandContext) => captureTask(capture, draft, records, commandContext),
+        undoMessage,
+      );
+    });
     const taskChange = commit?.changes.find((change) => change.type === 'task');
     if (!taskChange) return false;
     changeDraft(EMPTY_CAPTURE_DRAFT);

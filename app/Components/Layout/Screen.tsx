@@ -8,7 +8,6 @@ import { FocusSessionBar } from '@Components/Focus/FocusSessionBar';
 import { BOTTOM_CONTROLS_HEIGHT, SPACING } from '@Constants/theme';
 import {
   ContentInsetsContext,
-  IsFirstFrameContext,
   MAX_CONTENT_WIDTH,
   ScreenLayoutContext,
 } from '@Contexts/ScreenLayoutContext';
@@ -43,7 +42,6 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { hasCaptureButton, isBesideList, isFullWidth } = useContext(ScreenLayoutContext);
-  const isFirstFrame = useContext(IsFirstFrameContext);
   const capturePosition = hasCaptureButton ? 'none' : captureButton;
   const controlsHeight = useSizeClass() === 'compact' ? BOTTOM_CONTROLS_HEIGHT : SPACING.sm;
   const hasFooter = Boolean(footer);
@@ -74,9 +72,7 @@ export function Screen({
           }
         />
         <View style={styles.content}>
-          <ContentInsetsContext value={contentInsets}>
-            {!isFirstFrame && children}
-          </ContentInsetsContext>
+          <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
         </View>
         {footer && (
           <KeyboardStickyView

@@ -58,6 +58,8 @@ type ListEntry<Item> = { key: string } & (
 
 // The default keeps the first visible row in position, which hides rows inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
+/** How far outside the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
 
 function flattenSections<Item>(
   sections: readonly ListSection<Item>[],
@@ -124,6 +126,7 @@ export function SectionedList<Item>({
     <FlashList
       ref={listRef}
       data={entries}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderEntry}
       renderScrollComponent={hasEditableHeader ? KeyboardAwareListScrollView : undefined}
       keyExtractor={(entry) => entry.key}

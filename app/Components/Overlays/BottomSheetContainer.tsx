@@ -1,8 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,27 +10,9 @@ import { createStyles } from '@Hooks/createStyles';
 
 import { SHEET_ANIMATION, type SheetContainerProps } from './sheetContainer';
 
-function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
-  const { closeSheet } = useSheet();
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel="Close sheet"
-      accessibilityHint=""
-      onPress={closeSheet}
-    />
-  );
-}
-
-export function BottomSheetContainer({
-  isClosing,
-  onClosed,
-  children,
-}: SheetContainerProps & { onClosed: () => void }): ReactNode {
+export function BottomSheetContainer({ isClosing, children }: SheetContainerProps): ReactNode {
   const styles = useStyles();
+  const { closeSheet } = useSheet();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const bottomSheetRef = useRef<BottomSheet>(null);
@@ -53,11 +31,10 @@ export function BottomSheetContainer({
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.sm}
       animationConfigs={SHEET_ANIMATION}
-      backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onClose={onClosed}
+      onClose={isClosing ? undefined : closeSheet}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="always">
         <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>

@@ -1,51 +1,38 @@
-import { useEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@Constants/theme';
-import { useSheet } from '@Contexts/SheetContext';
 import { createStyles } from '@Hooks/createStyles';
 
-import { SHEET_ANIMATION, type SheetContainerProps } from './sheetContainer';
+import type { SheetContainerProps } from './sheetContainer';
+import { useOpenFraction } from './useOpenFraction';
 
 /** Centers a sheet in the space above the on-screen keyboard, and scrolls it if it is taller. */
 export function PanelContainer({ isClosing, children }: SheetContainerProps): ReactNode {
   const styles = useStyles();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
-  const { closeSheet } = useSheet();
   // The value is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
-  const openFraction = useSharedValue(0);
-
-  useEffect(
-    () => openFraction.set(withTiming(isClosing ? 0 : 1, SHEET_ANIMATION)),
-    [openFraction, isClosing],
-  );
+  const openFraction = useOpenFraction(isClosing);
 
   const containerStyle = useAnimatedStyle(() => ({
     opacity: openFraction.get(),
     paddingTop: topInset + SPACING.lg,
-    paddingBottom: Math.max(-keyboardOffset.value, bottomInset) + SPACING.lg,
+    paddingBottom: Math.max(-keyboardOffset.get(), bottomInset) + SPACING.lg,
   }));
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(openFraction.get(), [0, 1], [0.96, 1]) }],
   }));
 
   return (
-    <Animated.View testID="panel-container" style={[styles.container, containerStyle]}>
-      <Pressable
-        role="button"
-        aria-label="Close sheet"
-        style={styles.backdrop}
-        onPress={closeSheet}
-      />
+    <Animated.View
+      testID="panel-container"
+      pointerEvents="box-none"
+      style={[styles.container, containerStyle]}
+    >
       <Animated.View role="dialog" style={[styles.panel, panelStyle]}>
         <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false}>
           <View style={styles.content}>{children}</View>
@@ -62,7 +49,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   panel: {
     width: '100%',
     maxWidth: 520,

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetContext, useSheet } from '@Contexts/SheetContext';
@@ -8,6 +15,7 @@ import { useSizeClass } from '@Hooks/useSizeClass';
 
 import { BottomSheetContainer } from './BottomSheetContainer';
 import { PanelContainer } from './PanelContainer';
+import { SheetBackdrop } from './SheetBackdrop';
 import { SHEET_ANIMATION, type SheetContainerProps } from './sheetContainer';
 
 interface SheetFrameProps extends SheetContainerProps {
@@ -33,6 +41,9 @@ export function SheetFrame({
   );
   // Fixed on mount: changing the container would remount the sheet and discard its input.
   const [isPanel] = useState(useSizeClass() !== 'compact');
+  // The backdrop starts to fade in while the bottom sheet renders in a transition.
+  const isMounted = useDeferredValue(true, isPanel);
+  const Container = isPanel ? PanelContainer : BottomSheetContainer;
   useHardwareBack(isActive, controls.closeSheet);
   useShortcutBlocker(isActive);
 
@@ -53,13 +64,11 @@ export function SheetFrame({
         collapsable={false}
         style={[styles.overlay, !isActive && styles.inactive]}
       >
-        {isPanel ? (
-          <PanelContainer isClosing={isClosing}>{children}</PanelContainer>
-        ) : (
-          <BottomSheetContainer isClosing={isClosing} onClosed={onClosed}>
-            {children}
-          </BottomSheetContainer>
-        )}
+        <SheetBackdrop
+          isClosing={isClosing}
+          onPress={isMounted ? controls.closeSheet : undefined}
+        />
+        {isMounted && <Container isClosing={isClosing}>{children}</Container>}
       </View>
     </SheetContext>
   );

@@ -29,7 +29,7 @@ interface RoutineCardProps {
 export function RoutineCard({
   routine,
   statusLabel,
-  leading = <IconBadge icon={resolveIconName(routine.icon)} color="textSecondary" />,
+  leading,
   subtitle,
   children,
 }: RoutineCardProps): ReactNode {
@@ -46,7 +46,9 @@ export function RoutineCard({
         style={[styles.content, !isLargeText && styles.inlineContent]}
         onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}
       >
-        <View style={styles.leading}>{leading}</View>
+        <View style={styles.leading}>
+          {leading ?? <IconBadge icon={resolveIconName(routine.icon)} color="textSecondary" />}
+        </View>
         <View style={styles.labels}>
           <AppText numberOfLines={2}>{routine.title}</AppText>
           {subtitle}

@@ -34,6 +34,7 @@ function ConflictRow({ conflict }: { conflict: SyncConflict }): ReactNode {
 }
 
 export function ConflictList({ conflictCount }: { conflictCount: number }): ReactNode {
+  'use no memo'; // The rows change with `conflictCount`, also when the limit stays the same.
   const { database } = useRuntime();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const conflicts = useMemo(

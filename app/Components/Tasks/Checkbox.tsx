@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@Components/Base/Icon';
 import { Touchable } from '@Components/Base/Touchable';
@@ -24,6 +24,9 @@ export function Checkbox({
   onPress,
 }: CheckboxProps): ReactNode {
   const { colors } = useTheme();
+  // The check animates only when it replaces the empty ring.
+  const [hasBeenUnchecked, setHasBeenUnchecked] = useState(!isChecked);
+  if (!isChecked && !hasBeenUnchecked) setHasBeenUnchecked(true);
   return (
     <Touchable
       role="checkbox"
@@ -38,16 +41,14 @@ export function Checkbox({
           { width: size, height: size, borderColor: isChecked ? colors.accent : colors[color] },
         ]}
       >
-        <LayoutAnimationConfig skipEntering>
-          {isChecked && (
-            <Animated.View
-              entering={ZoomIn.duration(140)}
-              style={[styles.fill, { backgroundColor: colors.accent }]}
-            >
-              <Icon name="checkmark-sharp" size={size - 8} color="onAccent" />
-            </Animated.View>
-          )}
-        </LayoutAnimationConfig>
+        {isChecked && (
+          <Animated.View
+            entering={hasBeenUnchecked ? ZoomIn.duration(140) : undefined}
+            style={[styles.fill, { backgroundColor: colors.accent }]}
+          >
+            <Icon name="checkmark-sharp" size={size - 8} color="onAccent" />
+          </Animated.View>
+        )}
       </View>
     </Touchable>
   );

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type AnimatedProps,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@Components/Base/AppText';
@@ -20,7 +25,7 @@ interface SwipeAction extends Category {
   onTrigger: () => void;
 }
 
-interface SwipeableRowProps {
+interface SwipeableRowProps extends Pick<AnimatedProps<ViewProps>, 'style' | 'onLayout'> {
   testId: string;
   isEnabled: boolean;
   /** The action panels are mounted only during a swipe, which keeps rows cheap to scroll. */
@@ -62,6 +67,8 @@ export function SwipeableRow({
   onSwipingChange,
   leftAction,
   rightAction,
+  style,
+  onLayout,
   children,
 }: SwipeableRowProps): ReactNode {
   const { haptics } = useServices();
@@ -101,7 +108,7 @@ export function SwipeableRow({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.container}>
-        <Animated.View style={offsetStyle}>
+        <Animated.View style={[offsetStyle, style]} onLayout={onLayout}>
           {isSwiping && <ActionPanel action={leftAction} side="left" />}
           {children}
           {isSwiping && <ActionPanel action={rightAction} side="right" />}

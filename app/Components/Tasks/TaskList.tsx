@@ -63,9 +63,21 @@ function isSameVersion(first: Task, second: Task): boolean {
   );
 }
 
+interface ListedTaskRowProps extends TaskRowOptions {
+  task: Task;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 /** Compares tasks by version, because a database query returns new objects for unchanged tasks. */
 const ListedTaskRow = memo(
-  TaskRow,
+  function ListedTaskRow({ isFirst, isLast, ...rowProps }: ListedTaskRowProps): ReactNode {
+    return (
+      <ListGroupItem isFirst={isFirst} isLast={isLast}>
+        <TaskRow {...rowProps} />
+      </ListGroupItem>
+    );
+  },
   ({ task: previousTask, ...previousOptions }, { task, ...options }) =>
     isSameVersion(previousTask, task) && shallow(previousOptions, options),
 );
@@ -95,9 +107,12 @@ export function TaskList({
 
   const renderRow = useCallback(
     ({ item, sectionIndex, isFirst, isLast }: ListRowInfo<Task>) => (
-      <ListGroupItem isFirst={isFirst} isLast={isLast}>
-        <ListedTaskRow task={item} {...sections[sectionIndex]?.rowOptions} />
-      </ListGroupItem>
+      <ListedTaskRow
+        task={item}
+        isFirst={isFirst}
+        isLast={isLast}
+        {...sections[sectionIndex]?.rowOptions}
+      />
     ),
     [sections],
   );

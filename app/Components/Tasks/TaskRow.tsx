@@ -1,6 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { Icon } from '@Components/Base/Icon';
 import { Touchable, type TouchableProps } from '@Components/Base/Touchable';
@@ -118,34 +117,33 @@ export const TaskRow = memo(function TaskRow({
   }
 
   return (
-    <Animated.View style={[styles.container, collapseStyle]} onLayout={measureRow}>
-      <SwipeableRow
-        testId={`swipe-${task.id}`}
-        isEnabled={isInList && isActionable && !isSelecting}
-        isSwiping={isSwiping}
-        onSwipingChange={setIsSwiping}
-        leftAction={{ ...COMPLETE_SWIPE, onTrigger: startCompletion }}
-        rightAction={{ ...DEFER_SWIPE, onTrigger: showDeferSheet }}
-      >
-        <View style={[styles.row, isHighlighted && styles.selectedRow]}>
-          {renderLeadingControl()}
-          <TaskSummary
-            task={task}
-            hiddenFields={hiddenFields}
-            isDimmed={!isOpen || isCompleting}
-            {...getSummaryProps()}
-          />
-          {!isLargeText && accessory}
-        </View>
-        {isLargeText && accessory && <RowChips>{accessory}</RowChips>}
-        {Footer && !isSelecting && <Footer task={task} />}
-      </SwipeableRow>
-    </Animated.View>
+    <SwipeableRow
+      testId={`swipe-${task.id}`}
+      isEnabled={isInList && isActionable && !isSelecting}
+      isSwiping={isSwiping}
+      onSwipingChange={setIsSwiping}
+      leftAction={{ ...COMPLETE_SWIPE, onTrigger: startCompletion }}
+      rightAction={{ ...DEFER_SWIPE, onTrigger: showDeferSheet }}
+      style={collapseStyle}
+      onLayout={measureRow}
+    >
+      <View style={[styles.row, isHighlighted && styles.selectedRow]}>
+        {renderLeadingControl()}
+        <TaskSummary
+          task={task}
+          hiddenFields={hiddenFields}
+          isDimmed={!isOpen || isCompleting}
+          {...getSummaryProps()}
+        />
+        {!isLargeText && accessory}
+      </View>
+      {isLargeText && accessory && <RowChips>{accessory}</RowChips>}
+      {Footer && !isSelecting && <Footer task={task} />}
+    </SwipeableRow>
   );
 });
 
 const useStyles = createStyles(({ tints }) => ({
-  container: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs, paddingRight: 6 },
   selectedRow: { backgroundColor: tints.accentText },
   selectionMark: {

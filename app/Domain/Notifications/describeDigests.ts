@@ -73,12 +73,17 @@ function describeNextStep(records: TaskRecords, date: LocalDate): string | undef
   return undefined;
 }
 
-/** Keeps the tasks that can be planned, and those that can block one in a sequential project. */
+/** Keeps dated and flagged tasks, and those that can block a flagged one in a sequential project. */
 function selectPlannableRecords({ tasks, projects }: TaskRecords): TaskRecords {
+  const blockingProjectIds = new Set(
+    [...tasks.values()]
+      .filter((task) => task.flagged && getTaskProject(task, projects)?.isSequential)
+      .map((task) => task.projectId),
+  );
   const plannableTasks = new Map<string, Task>();
   for (const task of tasks.values()) {
     const hasDate = (task.start ?? task.due ?? task.followUpDate) !== undefined;
-    if (hasDate || task.flagged || getTaskProject(task, projects)?.isSequential)
+    if (hasDate || task.flagged || blockingProjectIds.has(task.projectId))
       plannableTasks.set(task.id, task);
   }
   return { tasks: plannableTasks, projects };

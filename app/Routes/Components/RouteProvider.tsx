@@ -1,19 +1,24 @@
+import { useRoute } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 
 import { RecordSubscriptionContext } from '@Contexts/RecordSubscriptionContext';
 import { useRuntime } from '@Contexts/RuntimeContext';
-import { IsFirstFrameContext } from '@Contexts/ScreenLayoutContext';
 import { useSizeClass } from '@Hooks/useSizeClass';
 import { useVisibleSubscription } from '@Hooks/useVisibleSubscription';
 
-/** Limits a route's rendering: its content mounts in a transition, and skips commits while hidden. */
+/**
+ * Limits a route's rendering. Its screen mounts in a React transition, so the navigation animation
+ * starts without waiting for it, and it skips commits while hidden.
+ */
 export function RouteProvider({ children }: { children: ReactNode }): ReactNode {
-  // A tablet pane has no transition that hides an empty frame, and must accept keys at once.
-  const isFirstFrame = useDeferredValue(false, useSizeClass() === 'compact');
+  const routeName = useRoute().name;
+  // A tablet pane has no animation that hides an empty frame, and must accept keys at once.
+  const shouldDeferMount = useSizeClass() === 'compact' && routeName !== 'Tabs';
+  const isMounted = useDeferredValue(true, !shouldDeferMount);
   const subscribeToRecords = useVisibleSubscription(useRuntime().recordStore.subscribe);
   return (
     <RecordSubscriptionContext value={subscribeToRecords}>
-      <IsFirstFrameContext value={isFirstFrame}>{children}</IsFirstFrameContext>
+      {isMounted && children}
     </RecordSubscriptionContext>
   );
 }

@@ -8,21 +8,10 @@ import { commitChanges } from '@Store/commitChanges';
 import { createTestServices, type TestOptions } from '@test/createTestServices';
 import { createTask } from '@test/factories';
 import { failNextWrite } from '@test/failNextWrite';
+import { mockInjectJavaScript } from '@test/NativeMocks/WebView';
 import { restartApp, startApp } from '@test/renderApp';
 import { advanceTime, pressControl } from '@test/userActions';
 import { setWindowSize } from '@test/windowSizes';
-
-const mockInjectJavaScript = jest.fn();
-
-jest.mock('react-native-webview', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  function WebView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ injectJavaScript: mockInjectJavaScript }));
-    return <View testID="webView" {...props} />;
-  }
-  return { WebView };
-});
 
 /** A horizontal line from (10, 50) to (90, 50). */
 const BLUE_STROKE = { color: 'blue', points: '40,200 320,0' };

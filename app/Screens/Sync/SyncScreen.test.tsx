@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { mergeRecords } from '@Background/Sync/mergeRecords';
+import { insertConflicts } from '@Database/conflictQueries';
 import { commitChanges } from '@Store/commitChanges';
 import { createTask, parseInstant } from '@test/factories';
 import { failNextWrite } from '@test/failNextWrite';
@@ -81,6 +82,21 @@ test('a replaced edit can be restored after Pro has lapsed', async () => {
   await pressControl('Restore my edit');
 
   expect(app.readRecords('task')).toMatchObject([{ notes: 'local notes' }]);
+});
+
+test('a resolved conflict leaves a list of more than one page', async () => {
+  const { runtime } = await openSyncScreen();
+  const conflicts = Array.from({ length: 22 }, (_, index) => ({
+    type: 'task',
+    record: createTask({ title: `Edit ${index}`, updatedAt: index }),
+  }));
+  insertConflicts(runtime.database, conflicts);
+  act(() => runtime.syncEngine.refreshStatus());
+
+  await pressControl(/^Edit 21,/);
+  await pressControl('Done');
+
+  expect(screen.queryByLabelText(/^Edit 21,/)).toBeNull();
 });
 
 describe('a conflict', () => {

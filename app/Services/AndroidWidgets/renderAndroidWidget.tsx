@@ -1,3 +1,5 @@
+'use no memo'; // Widget components run outside React, where compiled memoization throws.
+
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 

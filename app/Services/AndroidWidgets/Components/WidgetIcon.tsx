@@ -1,3 +1,5 @@
+'use no memo'; // Widget components run outside React, where compiled memoization throws.
+
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { TextWidget, type HexColor } from 'react-native-android-widget';
