@@ -35,6 +35,11 @@ export async function createHost(): Promise<DevHost> {
     focusElement.call(this, { preventScroll: true });
   };
 
+  // After a field closes, Chromium would search the hidden screens for its caret on every frame.
+  document.addEventListener('pointerdown', () => {
+    if (!document.activeElement?.matches('input, textarea')) getSelection()?.removeAllRanges();
+  });
+
   const options = devOptionsSchema.parse(Object.fromEntries(new URLSearchParams(location.search)));
   return {
     options,

@@ -14,6 +14,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a tap places no text caret. */
+      body {
+        user-select: none;
+      }
       input,
       textarea {
         outline: none;
@@ -22,8 +26,10 @@
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         content-visibility: hidden;
-        opacity: 0;
-        pointer-events: none;
+      }
+      /* A phone detaches inactive tabs; a browser would paint them behind the active one. */
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        content-visibility: hidden;
       }
       /* react-native-web ignores thumbColor while a switch is on. */
       [style*='background-color: rgb(0, 150, 136)'] {
