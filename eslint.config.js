@@ -45,6 +45,8 @@ module.exports = defineConfig([
       'import/ignore': ['node_modules'],
     },
     rules: {
+      // TypeScript makes the same check without parsing each imported module again.
+      'import/namespace': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
