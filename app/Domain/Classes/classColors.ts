@@ -12,6 +12,12 @@ export const CLASS_COLORS = [
 
 export const DEFAULT_CLASS_COLOR = CLASS_COLORS[0];
 
+/** Returns the default color once every color is in use. */
+export function findUnusedClassColor(classEntries: Iterable<{ color: string }>): string {
+  const usedNames = new Set(Array.from(classEntries, ({ color }) => color));
+  return (CLASS_COLORS.find(({ name }) => !usedNames.has(name)) ?? DEFAULT_CLASS_COLOR).name;
+}
+
 /** A stored `colorName` can come from a newer release that has more colors. */
 export function getClassColorToken(colorName: string): ColorToken {
   return (CLASS_COLORS.find(({ name }) => name === colorName) ?? DEFAULT_CLASS_COLOR).token;

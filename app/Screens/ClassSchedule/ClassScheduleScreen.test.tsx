@@ -31,6 +31,14 @@ test('a new class appears on Today with its time and room', async () => {
   expect(screen.getByLabelText('Algebra, 13:00–14:00, B204')).toBeOnTheScreen();
 });
 
+test('a new class gets a color that no other class has', async () => {
+  await openSchedule([createClassEntry({ color: 'violet' })]);
+
+  await pressControl('New class');
+
+  expect(screen.getByLabelText('Blue')).toBeChecked();
+});
+
 test('a class that ends before it starts is refused beside the field', async () => {
   const { readRecords } = await openSchedule();
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
+import { findUnusedClassColor } from '@Domain/Classes/classColors';
 import { deleteClass, saveClass } from '@Domain/Classes/classCommands';
 import {
   createClassDraft,
@@ -37,9 +38,13 @@ export function useClassForm({
   const { recordStore } = useRuntime();
   const executeCommand = useCommand();
   const { initialDraft, draft, updateDraft, closeIfCommitted } = useFormDraft(() => {
-    const classEntry = classEntryId && recordStore.getState().classEntries.get(classEntryId);
+    const { classEntries } = recordStore.getState();
+    const classEntry = classEntryId && classEntries.get(classEntryId);
     if (classEntry) return toClassDraft(classEntry);
-    return createClassDraft(weekday === undefined ? [] : [weekday], startTime);
+    return {
+      ...createClassDraft(weekday === undefined ? [] : [weekday], startTime),
+      color: findUnusedClassColor(classEntries.values()),
+    };
   });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const errors = validateClassDraft(draft);
