@@ -1,64 +1,19 @@
 import { createSyncedRecord } from '@Domain/Records/syncedRecord';
-import { updateTask } from '@Domain/Tasks/taskCommands';
-import { getTask } from '@Store/getTask';
-import { runCommand } from '@Store/runCommand';
-import { createTestServices } from '@test/createTestServices';
-import { createInterval, createTask, parseInstant, SEED_COMMAND_CONTEXT } from '@test/factories';
-import { failNextWrite } from '@test/failNextWrite';
-
-import { createAppRuntime, createRuntimeLoader } from '../appRuntime';
-import { handleNotificationPresses } from './handleNotificationPresses';
-
-const TASK = createTask({
-  id: 'vet',
-  title: 'Call vet',
-  reminderOffsetMin: 0,
-  ...createInterval('11:00', '11:30'),
-});
+import { createTask, parseInstant, SEED_COMMAND_CONTEXT } from '@test/factories';
+import {
+  editTask,
+  listPending,
+  restartRuntime,
+  startRuntime,
+  TASK,
+} from '@test/notificationRuntime';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }));
-
-/** Starts on Wednesday 10 March at 08:50 unless `options` has `now`. */
-async function startRuntime(options = {}) {
-  const runtime = createAppRuntime(
-    await createTestServices({ records: { task: [TASK] }, ...options }),
-  );
-  await runtime.flushBackgroundTasks();
-  return runtime;
-}
-
-function restartRuntime(runtime) {
-  runtime.stopBackgroundTasks();
-  return createAppRuntime(runtime.services);
-}
-
-async function listPending(runtime, kind) {
-  await runtime.flushBackgroundTasks();
-  return (await runtime.services.notifier.listPending()).filter(
-    (notification) => notification.kind === kind,
-  );
-}
-
-function editTask(runtime, patch) {
-  runCommand(runtime, () => updateTask(TASK, patch));
-}
 
 async function returnToForeground(runtime) {
   runtime.services.notifier.calls.length = 0;
   runtime.services.system.setForeground(true);
   await runtime.flushBackgroundTasks();
-}
-
-/** Returns the runtime that the press starts. */
-async function pressWhileClosed(runtime, localDateTime, actionLabel) {
-  const { services } = runtime;
-  runtime.stopBackgroundTasks();
-  services.clock.setNow(parseInstant(localDateTime));
-  const getRuntime = createRuntimeLoader(services);
-  handleNotificationPresses(services.notifier, getRuntime);
-  await services.notifier.pressNotification('task:vet', actionLabel);
-  getRuntime().stopBackgroundTasks();
-  return getRuntime();
 }
 
 describe('digest', () => {
@@ -124,73 +79,6 @@ describe('digest', () => {
     editTask(runtime, { status: 'done' });
 
     expect(await listPending(runtime, 'digest')).toEqual([]);
-  });
-});
-
-describe('task reminder', () => {
-  test('a reminder on an earlier day names the date', async () => {
-    const runtime = await startRuntime();
-
-    editTask(runtime, {
-      ...createInterval('11:00', '11:30', '2027-03-12'),
-      reminderOffsetMin: 24 * 60,
-    });
-
-    expect(await listPending(runtime, 'taskReminder')).toMatchObject([
-      { triggerAt: parseInstant('2027-03-11T11:00'), body: 'Fri 12 Mar · 11:00–11:30' },
-    ]);
-  });
-
-  test.each([
-    { status: 'done' },
-    { status: 'trashed' },
-    { status: 'someday' },
-    { reminderOffsetMin: undefined },
-    { start: undefined },
-  ])('is canceled by %p', async (patch) => {
-    const runtime = await startRuntime();
-
-    editTask(runtime, patch);
-
-    expect(await listPending(runtime, 'taskReminder')).toEqual([]);
-  });
-
-  test('leaves the screen when its task is completed in the app', async () => {
-    const runtime = await startRuntime();
-    runtime.services.clock.setNow(parseInstant('2027-03-10T11:05'));
-
-    editTask(runtime, { status: 'done' });
-    await runtime.flushBackgroundTasks();
-
-    expect(await runtime.services.notifier.listDelivered()).toEqual([]);
-  });
-
-  test('Done completes the task while the app is closed', async () => {
-    const runtime = await pressWhileClosed(await startRuntime(), '2027-03-10T11:02', 'Done');
-
-    expect(getTask(runtime, 'vet').status).toBe('done');
-  });
-
-  test('returns with the cause if Done cannot be saved', async () => {
-    const runtime = await startRuntime();
-    failNextWrite(runtime);
-
-    await pressWhileClosed(runtime, '2027-03-10T11:02', 'Done');
-
-    expect(await runtime.services.notifier.listDelivered()).toMatchObject([
-      { title: 'Call vet', body: expect.stringContaining('out of storage') },
-    ]);
-  });
-
-  test('each Snooze reminds again ten minutes later while the app is closed', async () => {
-    const runtime = await startRuntime();
-
-    await pressWhileClosed(runtime, '2027-03-10T11:02', 'Snooze 10 min');
-    await pressWhileClosed(runtime, '2027-03-10T11:15', 'Snooze 10 min');
-
-    expect(await listPending(runtime, 'taskReminder')).toMatchObject([
-      { triggerAt: parseInstant('2027-03-10T11:25'), body: '11:00–11:30' },
-    ]);
   });
 });
 
