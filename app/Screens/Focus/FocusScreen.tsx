@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@Components/Base/Button';
 import { SegmentedControl } from '@Components/Form/SegmentedControl';
 import { Screen } from '@Components/Layout/Screen';
 import { ScreenScrollView } from '@Components/Layout/ScreenScrollView';
@@ -11,8 +10,8 @@ import { ActiveSessionView } from './Components/ActiveSessionView';
 import { SessionControls } from './Components/SessionControls';
 import { SessionSetup } from './Components/SessionSetup';
 import { SessionSummary, SummaryActions } from './Components/SessionSummary';
+import { StartButton } from './Components/StartButton';
 import { StatsView } from './Components/StatsView';
-import { useFocusActions } from './hooks/useFocusActions';
 import { useFocusSetup } from './hooks/useFocusSetup';
 import { useVisibleSession } from './hooks/useVisibleSession';
 
@@ -25,14 +24,13 @@ function FocusContent({ requestedTaskId }: { requestedTaskId?: string }): ReactN
   const [tab, setTab] = useState<'timer' | 'stats'>('timer');
   const session = useVisibleSession(requestedTaskId);
   const [setup, updateSetup] = useFocusSetup(requestedTaskId);
-  const { startSession } = useFocusActions();
 
   function selectView(): { content: ReactNode; footer?: ReactNode } {
     if (tab === 'stats') return { content: <StatsView /> };
     if (!session) {
       return {
         content: <SessionSetup setup={setup} onChange={updateSetup} />,
-        footer: <Button label="Start session" icon="play" onPress={() => startSession(setup)} />,
+        footer: <StartButton setup={setup} />,
       };
     }
     if (!isSessionActive(session)) {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { hideMessage } from 'react-native-flash-message';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
@@ -48,13 +48,7 @@ export function usePlanConfirmation(
     return isValid ? undefined : 'outdated';
   }
 
-  async function confirmPlan(): Promise<void> {
-    if (isChecking.current) return;
-    isChecking.current = true;
-    setStatus('checking');
-    const calendar = await loadCalendarEvents(runtime, { startDate: date, endDate: date });
-    isChecking.current = false;
-
+  function commitIfValid(calendar: CalendarEventsResult): void {
     const rejectionStatus = findRejectionStatus(calendar);
     setStatus(rejectionStatus ?? 'idle');
     if (rejectionStatus) {
@@ -66,6 +60,16 @@ export function usePlanConfirmation(
     // The Undo of an earlier toast would cover the plan's own.
     hideMessage();
     onConfirmed({ commit, proposals });
+  }
+
+  async function confirmPlan(): Promise<void> {
+    if (isChecking.current) return;
+    isChecking.current = true;
+    setStatus('checking');
+    const calendar = await loadCalendarEvents(runtime, { startDate: date, endDate: date });
+    isChecking.current = false;
+    // The button keeps its spinner until the result has rendered.
+    startTransition(() => commitIfValid(calendar));
   }
 
   return { status, confirmPlan };
