@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { Icon } from '@Components/Base/Icon';
@@ -9,6 +9,9 @@ import { useTheme } from '@Contexts/ThemeContext';
 import { createStyles } from '@Hooks/createStyles';
 
 const SIZE = 152;
+/** In a shorter window, the drawing shrinks so that the text below it stays visible. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_SCALE = 0.65;
 
 /** A line drawing as SVG path data on a 152 x 152 canvas. Keep it within 24-128 on both axes. */
 export interface Drawing {
@@ -24,8 +27,9 @@ export interface Drawing {
 export function Illustration({ drawing }: { drawing: Drawing }): ReactNode {
   const styles = useStyles();
   const { colors, tints } = useTheme();
+  const isWindowShort = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isWindowShort && styles.scaled}>
       <Svg width={SIZE} height={SIZE}>
         <Circle cx={SIZE / 2} cy={SIZE / 2} r={SIZE / 2} fill={tints.accentText} />
         <G
@@ -54,6 +58,11 @@ export function Illustration({ drawing }: { drawing: Drawing }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  scaled: {
+    marginVertical: (SIZE * (SHORT_WINDOW_SCALE - 1)) / 2,
+    transform: [{ scale: SHORT_WINDOW_SCALE }],
+    pointerEvents: 'none',
+  },
   badge: {
     position: 'absolute',
     top: 16,

@@ -37,5 +37,5 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: 96, padding: SPACING.md },
+  tile: { flexGrow: 1, minWidth: 96, padding: SPACING.md, paddingRight: SPACING.xs },
 });

@@ -65,10 +65,14 @@ export function Screen({
         <ScreenHeader
           {...headerProps}
           actions={
-            <>
-              {capturePosition === 'header' && <CaptureButton isCompact />}
-              {actions}
-            </>
+            capturePosition === 'header' ? (
+              <>
+                <CaptureButton isCompact />
+                {actions}
+              </>
+            ) : (
+              actions
+            )
           }
         />
         <View style={styles.content}>

@@ -41,6 +41,8 @@ export function ScreenHeader({
   // `onDismiss` leads to an earlier step of the same screen, so its button stays in every layout.
   const isTopLevel = layout.isTopLevel && !onDismiss;
   const closesPane = layout.isFirstDetail && !onDismiss;
+  // Equal side widths center the title.
+  const sideStyle = [styles.side, Boolean(actions) && styles.wideSide];
   const heading = (
     <AppText
       role="heading"
@@ -56,7 +58,7 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       {!isTopLevel && (
-        <View style={styles.side}>
+        <View style={sideStyle}>
           <IconButton
             {...DISMISS_BUTTONS[closesPane ? 'close' : dismissButton]}
             onPress={onDismiss ?? (() => navigation.goBack())}
@@ -88,7 +90,7 @@ export function ScreenHeader({
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -102,7 +104,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   labels: { flex: 1, paddingHorizontal: 2 },
-  side: { minWidth: 2 * MIN_TOUCH_SIZE + SPACING.xs, flexDirection: 'row', gap: SPACING.xs },
+  side: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: SPACING.xs },
+  wideSide: { minWidth: 2 * MIN_TOUCH_SIZE + SPACING.xs },
   actions: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'flex-end' },
   heading: { flexShrink: 1 },
   titleButton: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@Components/Base/ListRow';
 import { TASK_LISTS } from '@Constants/taskLists';
+import { formatNumber } from '@Domain/Text/formatNumber';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import type { TaskListName } from '@Types/navigation';
 
@@ -14,7 +15,7 @@ export function TaskListRow({ list }: { list: TaskListName }): ReactNode {
   return (
     <ListRow
       {...TASK_LISTS[list]}
-      value={taskCount ? String(taskCount) : undefined}
+      value={taskCount ? formatNumber(taskCount) : undefined}
       onPress={() => navigation.navigate('TaskList', { list })}
     />
   );

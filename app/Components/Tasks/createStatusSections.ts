@@ -1,6 +1,7 @@
 import type { LabeledAction } from '@Components/Base/TextButton';
 import { CATEGORIES } from '@Constants/categories';
 import type { OpenTaskStatus, Task } from '@Domain/Tasks/task';
+import { formatNumber } from '@Domain/Text/formatNumber';
 
 import type { TaskSection } from './TaskList';
 import type { TaskRowOptions } from './TaskRow';
@@ -11,7 +12,12 @@ export function createCountedSection(
   rowOptions?: TaskRowOptions,
   action?: LabeledAction,
 ): TaskSection {
-  return { key: title, header: { title, detail: String(tasks.length), action }, tasks, rowOptions };
+  return {
+    key: title,
+    header: { title, detail: formatNumber(tasks.length), action },
+    tasks,
+    rowOptions,
+  };
 }
 
 /** Returns one section for each of `statuses`. Tasks keep their order. */

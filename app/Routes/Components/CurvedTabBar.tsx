@@ -9,6 +9,7 @@ import { countTasksByStatus } from '@Domain/Tasks/selectTasksByStatus';
 import { useRecords } from '@Hooks/useRecords';
 import type { TabParamList } from '@Types/navigation';
 
+import { TabBarFade } from './TabBarFade';
 import { TabBarShape } from './TabBarShape';
 import { TabButton } from './TabButton';
 
@@ -45,6 +46,7 @@ export function CurvedTabBar({ state, navigation, insets }: BottomTabBarProps): 
   // The container includes the overhang, because Android does not hit-test outside a parent.
   return (
     <View style={styles.container}>
+      <TabBarFade width={width} height={BUTTON_OVERHANG + BAR_HEIGHT} />
       <TabBarShape width={width} height={BAR_HEIGHT + Math.max(insets.bottom, SPACING.sm)} />
       <View role="tablist" style={[styles.tabs, { left: insets.left, right: insets.right }]}>
         {tabButtons.slice(0, centerIndex)}

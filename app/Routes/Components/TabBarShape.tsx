@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { RADII } from '@Constants/theme';
@@ -20,8 +21,10 @@ export function TabBarShape({ width, height }: { width: number; height: number }
     `H${width - radius} Q${width} 0 ${width} ${radius} V${height} Z`,
   ].join(' ');
   return (
-    <Svg width={width} height={height}>
-      <Path d={path} fill={colors.tabBar} />
-    </Svg>
+    <View>
+      <Svg width={width} height={height}>
+        <Path d={path} fill={colors.tabBar} />
+      </Svg>
+    </View>
   );
 }

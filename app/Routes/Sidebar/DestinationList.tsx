@@ -6,6 +6,7 @@ import { Icon } from '@Components/Base/Icon';
 import { Touchable } from '@Components/Base/Touchable';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from '@Constants/theme';
 import { formatCount } from '@Domain/Text/formatCount';
+import { formatNumber } from '@Domain/Text/formatNumber';
 import { createStyles } from '@Hooks/createStyles';
 import type { NavigationRequest } from '@Types/navigation';
 
@@ -63,7 +64,7 @@ export function DestinationList({
         )}
         {!isInRail && count > 0 && (
           <AppText variant="caption" color="textSecondary" isTabular>
-            {count}
+            {formatNumber(count)}
           </AppText>
         )}
       </Touchable>

@@ -34,7 +34,7 @@ export function NextOptionsSheet({
     <>
       <OptionSheet
         title="Time available"
-        subtitle={`No estimate counts as ${formatDuration(defaultEstimateMin)}.`}
+        subtitle={`Unestimated tasks count as ${formatDuration(defaultEstimateMin)}.`}
         options={TIME_OPTIONS}
         selectedValue={availableMin}
         onSelect={onSelectTime}

@@ -17,6 +17,7 @@ import type { Backup } from '@Domain/Backup/backup';
 import { summarizeRestore } from '@Domain/Backup/planRestore';
 import { RECORD_LABELS } from '@Domain/Backup/recordLabels';
 import { formatCount } from '@Domain/Text/formatCount';
+import { formatNumber } from '@Domain/Text/formatNumber';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { useDateFormatter } from '@Hooks/useTime';
 import type { TransferFailure } from '@Hooks/useTransfer';
@@ -93,7 +94,7 @@ export function BackupPreview({
                 <ListRow
                   key={type}
                   title={label}
-                  value={`${restoredTypeCount} of ${totalCount}`}
+                  value={`${formatNumber(restoredTypeCount)} of ${formatNumber(totalCount)}`}
                   valueColor={restoredTypeCount > 0 ? 'accentText' : undefined}
                   leading={<IconBadge icon={icon} color={color} size={34} />}
                 />
