@@ -23,17 +23,19 @@ const browserSystem: System = {
   },
 };
 
+/** A browser scrolls a clipping view to reveal a focused field, which displaces a sliding sheet. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden')
+    target.scrollTop = 0;
+}
+
 export async function createHost(): Promise<DevHost> {
   // BottomSheetTextInput calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
 
-  // Focusing a field in a sheet that is still sliding in would scroll the sheet out of position.
-  const focusElement = HTMLElement.prototype.focus;
-  HTMLElement.prototype.focus = function focusWithoutScrolling() {
-    focusElement.call(this, { preventScroll: true });
-  };
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
 
   // After a field closes, Chromium would search the hidden screens for its caret on every frame.
   document.addEventListener('pointerdown', () => {
