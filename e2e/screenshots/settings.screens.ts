@@ -5,7 +5,7 @@ import { openSettings } from '../transferFiles';
 test('settings and its pages', async ({ page }) => {
   await openSettings(page);
   await saveScreenshots(page, 'settings');
-  await findControl(page, /^Review day/).scrollIntoViewIfNeeded();
+  await findControl(page, /^Review day/).evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await saveScreenshots(page, 'settings-tasks');
   await pressControl(page, 'Visible calendars');
   await pressControl(page, 'Birthdays');
