@@ -3,6 +3,9 @@ import type { Database, Statement } from 'sql.js';
 import type { SqlDatabase, SqlValue } from '@Services/SqlDatabase/SqlDatabase';
 
 export function createSqlJsDatabase(connection: Database): SqlDatabase {
+  // The default journal is a file that sql.js emulates in JavaScript.
+  connection.run('PRAGMA journal_mode = MEMORY');
+
   function withStatement<Result>(sql: string, operation: (statement: Statement) => Result): Result {
     const statement = connection.prepare(sql);
     try {
