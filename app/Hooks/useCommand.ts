@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { startTransition, useCallback } from 'react';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
 import { useToast } from '@Contexts/ToastContext';
@@ -28,7 +28,7 @@ export function useCommand(): ExecuteCommand {
         if (undoMessage !== undefined && commit.changes.length > 0) {
           showToast({
             message: undoMessage,
-            action: { label: 'Undo', onPress: () => undoCommit(commit) },
+            action: { label: 'Undo', onPress: () => startTransition(() => undoCommit(commit)) },
           });
         }
         return commit;

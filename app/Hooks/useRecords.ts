@@ -1,27 +1,22 @@
-import { useContext, useLayoutEffect, useReducer } from 'react';
+import { useContext } from 'react';
+import { useStore } from 'zustand';
 
-import { RecordSubscriptionContext } from '@Contexts/RecordSubscriptionContext';
+import { RouteRecordsContext } from '@Contexts/RouteRecordsContext';
 import { useRuntime } from '@Contexts/RuntimeContext';
 import type { RecordState } from '@Store/recordStore';
 
 /**
- * `selector` must return a stored value or a primitive. A hidden screen skips commits, and renders
- * them in a transition when it appears again. `useSyncExternalStore` does not support transitions.
+ * `selector` must return a stored value or a primitive. On a visible screen, the caller renders
+ * after each commit; on a hidden one, when the screen appears again.
  */
 export function useRecords<Selection>(selector: (records: RecordState) => Selection): Selection {
-  'use no memo'; // `getState` returns a new state for the same store.
-  const { recordStore } = useRuntime();
-  const subscribe = useContext(RecordSubscriptionContext) ?? recordStore.subscribe;
-  const [, scheduleRender] = useReducer((renderCount) => renderCount + 1, 0);
-  const selection = selector(recordStore.getState());
+  const routeRecords = useContext(RouteRecordsContext);
+  return useRecordSelection((records) => selector(routeRecords ?? records));
+}
 
-  useLayoutEffect(() => {
-    function renderIfChanged(): void {
-      if (!Object.is(selector(recordStore.getState()), selection)) scheduleRender();
-    }
-    renderIfChanged();
-    return subscribe(renderIfChanged);
-  }, [recordStore, subscribe, selector, selection]);
-
-  return selection;
+/** For list rows: renders the caller only when the selection changes, even on a hidden screen. */
+export function useRecordSelection<Selection>(
+  selector: (records: RecordState) => Selection,
+): Selection {
+  return useStore(useRuntime().recordStore, selector);
 }

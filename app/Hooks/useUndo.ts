@@ -1,4 +1,4 @@
-import { startTransition, useCallback } from 'react';
+import { useCallback } from 'react';
 
 import { useRuntime } from '@Contexts/RuntimeContext';
 import type { Commit } from '@Store/commit';
@@ -10,15 +10,13 @@ export function useUndo(): (commit: Commit) => void {
   const runtime = useRuntime();
   const showError = useErrorToast();
   return useCallback(
-    (commit) =>
-      // The write is immediate; only the rendering of its result is a transition.
-      startTransition(() => {
-        try {
-          undoCommit(runtime, commit);
-        } catch (error) {
-          showError('Couldn’t undo', error);
-        }
-      }),
+    (commit) => {
+      try {
+        undoCommit(runtime, commit);
+      } catch (error) {
+        showError('Couldn’t undo', error);
+      }
+    },
     [runtime, showError],
   );
 }

@@ -1,10 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 
-import { RecordSubscriptionContext } from '@Contexts/RecordSubscriptionContext';
-import { useRuntime } from '@Contexts/RuntimeContext';
+import { RouteRecordsContext } from '@Contexts/RouteRecordsContext';
 import { useSizeClass } from '@Hooks/useSizeClass';
-import { useVisibleSubscription } from '@Hooks/useVisibleSubscription';
+
+import { useVisibleRecords } from '../useVisibleRecords';
 
 /**
  * Limits a route's rendering. Its screen mounts in a React transition, so the navigation animation
@@ -15,10 +15,6 @@ export function RouteProvider({ children }: { children: ReactNode }): ReactNode 
   // A tablet pane has no animation that hides an empty frame, and must accept keys at once.
   const shouldDeferMount = useSizeClass() === 'compact' && routeName !== 'Tabs';
   const isMounted = useDeferredValue(true, !shouldDeferMount);
-  const subscribeToRecords = useVisibleSubscription(useRuntime().recordStore.subscribe);
-  return (
-    <RecordSubscriptionContext value={subscribeToRecords}>
-      {isMounted && children}
-    </RecordSubscriptionContext>
-  );
+  const records = useVisibleRecords();
+  return <RouteRecordsContext value={records}>{isMounted && children}</RouteRecordsContext>;
 }

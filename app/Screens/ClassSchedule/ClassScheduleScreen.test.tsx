@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createClassEntry } from '@dev/Scenarios/sampleClasses';
+import { isReloadLocked } from '@Services/System/reloadLock';
 import { failNextWrite } from '@test/failNextWrite';
 import { renderApp } from '@test/renderApp';
 import { pressControl, typeText } from '@test/userActions';
@@ -90,4 +91,12 @@ test('deleting the only class shows the empty state', async () => {
   await pressControl('Delete class');
 
   expect(screen.getByText('No classes yet')).toBeOnTheScreen();
+});
+
+test('unsaved input postpones a reload', async () => {
+  await openSchedule();
+
+  await fillNewClass();
+
+  expect(isReloadLocked()).toBe(true);
 });
