@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { startTransition, useOptimistic, useState, type ReactNode } from 'react';
 
 import { CategoryGrid } from '@Components/Base/CategoryGrid';
 import {
@@ -30,6 +30,8 @@ export function ClarifyItem({ task, queue }: Pick<StepProps, 'task' | 'queue'>):
   const { services, events } = useRuntime();
   const executeCommand = useCommand();
   const [step, setStep] = useState<ClarifyStep>();
+  // The tapped card is highlighted until the next step or item has rendered.
+  const [pendingOutcome, setPendingOutcome] = useOptimistic<ClarifyOutcome | undefined>(undefined);
 
   const applyDecision: StepProps['applyDecision'] = (
     command,
@@ -48,9 +50,13 @@ export function ClarifyItem({ task, queue }: Pick<StepProps, 'task' | 'queue'>):
   };
 
   function selectOutcome(outcome: ClarifyOutcome): void {
-    if (isImmediateOutcome(outcome))
-      applyDecision((current, { now }) => applyImmediateOutcome(current, outcome, now));
-    else setStep(outcome);
+    if (pendingOutcome) return;
+    startTransition(() => {
+      setPendingOutcome(outcome);
+      if (isImmediateOutcome(outcome))
+        applyDecision((current, { now }) => applyImmediateOutcome(current, outcome, now));
+      else setStep(outcome);
+    });
   }
 
   if (step) {
@@ -66,7 +72,11 @@ export function ClarifyItem({ task, queue }: Pick<StepProps, 'task' | 'queue'>):
   }
   return (
     <StepLayout task={task} queue={queue} question="What is it?">
-      <CategoryGrid options={CLARIFY_OPTIONS} onSelect={selectOutcome} />
+      <CategoryGrid
+        options={CLARIFY_OPTIONS}
+        selectedValue={pendingOutcome}
+        onSelect={selectOutcome}
+      />
     </StepLayout>
   );
 }
