@@ -57,7 +57,7 @@ function createPlatformProject(displayName, { watchPlugins, ...preset }) {
 // *.test.ts runs once in plain Node; *.test.tsx runs under React Native for both platforms.
 module.exports = {
   // With a cold cache, a file's first test also transpiles the modules that it loads.
-  testTimeout: 180_000,
+  testTimeout: 600_000,
   filter: '<rootDir>/test/batches/omitBatchedTests.js',
   maxWorkers: '100%',
   projects: [

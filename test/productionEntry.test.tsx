@@ -9,6 +9,7 @@ import { installNativeModules } from './NativeMocks/installNativeModules';
 import { advanceTime, captureText, pressControl } from './userActions';
 import { setWindowSize } from './windowSizes';
 
+jest.unmock('react-native-webview');
 // jest-expo imitates Expo Go, in which expo-calendar replaces its native module with a stub.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('../app.config').default }));
